@@ -1,0 +1,116 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+
+const TEST_FILES = ["**/*.test.*", "tests/**", "e2e/**"];
+const ANY_PACKAGE = [".*"];
+
+/**
+ * Restricts the imports of `files` to `directories` under src/ and, at run time, to `packages`.
+ * Both are lists of regular expressions. A later call overrides an earlier one for the same file.
+ */
+function restrictImports(files, directories, packages) {
+    const patterns = [
+        { regex: "^\\.", message: "Use an @/ import path." },
+        {
+            regex: `^@/(?!src/(${directories.join("|")}))`,
+            message: `${files} may import only from src/: ${directories.join(", ")}.`,
+        },
+        {
+            regex: `^(?!@/|\\.|(${packages.join("|")})(/|$))`,
+            allowTypeImports: true,
+            message: `${files} may load only these packages: ${packages.join(", ") || "none"}.`,
+        },
+    ];
+    return {
+        files: [files],
+        ignores: TEST_FILES,
+        rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
+    };
+}
+
+const FEATURES = [
+    "balance",
+    "calendar",
+    "components",
+    "launch",
+    "onboarding",
+    "periodDetail",
+    "runDetail",
+    "settings",
+    "volume",
+];
+
+module.exports = defineConfig([
+    globalIgnores(["build", "ios", "android", "**/.expo"]),
+    expoConfig,
+    {
+        files: ["**/*.ts", "**/*.tsx"],
+        ignores: TEST_FILES,
+        languageOptions: { parserOptions: { project: "./tsconfig.json" } },
+        rules: {
+            "@typescript-eslint/consistent-type-imports": "error",
+            "@typescript-eslint/explicit-function-return-type": [
+                "error",
+                { allowExpressions: true },
+            ],
+            "@typescript-eslint/no-explicit-any": "error",
+            "@typescript-eslint/no-floating-promises": "error",
+        },
+    },
+    {
+        rules: {
+            "import/order": [
+                "error",
+                {
+                    groups: [
+                        ["builtin", "external"],
+                        ["internal", "parent", "sibling"],
+                    ],
+                    alphabetize: { order: "asc", caseInsensitive: true },
+                    "newlines-between": "always",
+                },
+            ],
+        },
+    },
+    restrictImports("index.ts", ["App", "platform/"], ANY_PACKAGE),
+    restrictImports("src/**", ["types/"], []),
+    restrictImports("src/utils/**", ["utils/", "types/"], ["date-fns"]),
+    restrictImports("src/theme/**", ["theme/", "types/"], ANY_PACKAGE),
+    restrictImports("src/services/**", ["services/(?!.*\\.bridge)", "utils/", "types/"], ["zod"]),
+    restrictImports("src/services/**/*.bridge.ts", ["services/", "utils/", "types/"], ANY_PACKAGE),
+    restrictImports(
+        "src/store/**",
+        ["store/", "services/(?!.*\\.bridge)", "utils/", "types/"],
+        ["zustand", "memoize-one", "p-limit"],
+    ),
+    restrictImports(
+        "src/{providers,hooks}/**",
+        ["store/", "providers/", "hooks/", "utils/", "types/"],
+        ANY_PACKAGE,
+    ),
+    ...FEATURES.map((feature) =>
+        restrictImports(
+            `src/features/${feature}/**`,
+            [
+                `features/${feature}/`,
+                "features/components/",
+                "hooks/",
+                "theme/",
+                "utils/",
+                "types/",
+            ],
+            ANY_PACKAGE,
+        ),
+    ),
+    restrictImports(
+        "src/{App.tsx,navigation/**}",
+        ["navigation/", "features/", "hooks/", "providers/", "theme/", "types/"],
+        ANY_PACKAGE,
+    ),
+    restrictImports("src/widgets/**", ["widgets/", "theme/", "utils/", "types/"], ANY_PACKAGE),
+    restrictImports(
+        "src/platform/**",
+        ["platform/", "services/", "widgets/", "types/"],
+        ANY_PACKAGE,
+    ),
+]);
