@@ -1,0 +1,116 @@
+import {
+    buildAnnotation,
+    buildLog,
+    buildRun,
+    buildRunWithoutZones,
+} from "@/tests/support/builders";
+
+function buildRunAt(id, time, minutes, overrides = {}) {
+    return buildRun(`2027-01-12T${time}`, [minutes, 0, 0, 0, 0], { id, ...overrides });
+}
+
+function listIds(runs, annotations) {
+    return buildLog(runs, annotations).map((entry) => entry.run.id);
+}
+
+describe("duplicates", () => {
+    test("an overlap of half the shorter run is a duplicate", () => {
+        expect(listIds([buildRunAt("a", "08:00", 60), buildRunAt("b", "08:50", 20)])).toEqual([
+            "a",
+        ]);
+    });
+
+    test("an overlap under half the shorter run is not a duplicate", () => {
+        expect(listIds([buildRunAt("a", "08:00", 60), buildRunAt("b", "08:50:01", 20)])).toEqual([
+            "a",
+            "b",
+        ]);
+    });
+
+    test("equal recordings are ranked by id", () => {
+        expect(listIds([buildRunAt("b", "08:00", 60), buildRunAt("a", "08:00", 60)])).toEqual([
+            "a",
+        ]);
+    });
+
+    test.each([
+        [65, "recorded"],
+        [67, "fallback"],
+    ])(
+        "60 min with recorded bounds against %i min with fallback bounds keeps the %s run",
+        (minutes, expected) => {
+            const fallbackRun = buildRunAt("fallback", "08:00", minutes, {
+                zoneBoundsSource: "settings",
+            });
+            expect(listIds([buildRunAt("recorded", "08:00", 60), fallbackRun])).toEqual([expected]);
+        },
+    );
+
+    test("a run that overlaps only a duplicate is kept", () => {
+        const runs = [
+            buildRunAt("a", "08:00", 60),
+            buildRunAt("b", "08:40", 40),
+            buildRunAt("c", "09:05", 20),
+        ];
+        expect(listIds(runs)).toEqual(["a", "c"]);
+    });
+
+    test("a fragment does not hide the full run when neither has zone data", () => {
+        const fragment = buildRunWithoutZones("2027-01-12T08:00", 5, { id: "a" });
+        const fullRun = buildRunWithoutZones("2027-01-12T08:00", 60, { id: "b" });
+        expect(listIds([fragment, fullRun])).toEqual(["b"]);
+    });
+
+    test("excluding an all-day recording restores the run inside it", () => {
+        const allDay = buildRunAt("all-day", "07:00", 600);
+        const exclusion = buildAnnotation(allDay, { excluded: true });
+        expect(buildLog([allDay, buildRunAt("real", "08:00", 45)], [exclusion])).toMatchObject([
+            { run: { id: "all-day" }, excluded: true },
+            { run: { id: "real" }, excluded: false },
+        ]);
+    });
+
+    test("excluding a run does not restore its copy", () => {
+        const run = buildRunAt("a", "08:00", 60);
+        const exclusion = buildAnnotation(run, { excluded: true });
+        expect(listIds([run, buildRunAt("b", "08:01", 58)], [exclusion])).toEqual(["a"]);
+    });
+
+    test("a workout longer than 7 days hides no run", () => {
+        const oversized = buildRunWithoutZones("2027-01-01T08:00", 20 * 24 * 60, { id: "a" });
+        const run = buildRunWithoutZones("2027-01-12T08:00", 30, { id: "b" });
+        expect(listIds([oversized, run])).toEqual(["a", "b"]);
+    });
+});
+
+describe("annotations", () => {
+    const annotation = buildAnnotation(buildRunAt("old", "08:00", 60), { note: "Windy" });
+
+    test.each([
+        ["08:30", 60, "Windy"],
+        ["08:30:01", 60, ""],
+        ["07:00", 120, "Windy"],
+        ["08:00", 29, ""],
+    ])(
+        "a run at %s for %i min inherits %j from a run at 08:00 for 60 min",
+        (time, minutes, expected) => {
+            expect(buildLog([buildRunAt("new", time, minutes)], [annotation])[0].note).toBe(
+                expected,
+            );
+        },
+    );
+
+    test("a run keeps its annotation when its times change", () => {
+        expect(buildLog([buildRunAt("old", "18:00", 60)], [annotation])[0].note).toBe("Windy");
+    });
+
+    test("a newer annotation on a deleted copy replaces the run's own", () => {
+        const newer = buildAnnotation(buildRunAt("copy", "08:00", 60), {
+            note: "Edited",
+            updatedAtMs: 2,
+        });
+        expect(buildLog([buildRunAt("old", "08:00", 60)], [newer, annotation])[0].note).toBe(
+            "Edited",
+        );
+    });
+});

@@ -1,0 +1,21 @@
+import type { ZoneBounds, ZoneThresholds } from "@/src/types/zones.types";
+
+export function isStrictlyAscending(values: readonly number[]): boolean {
+    return values.every((value, index) => index === 0 || value > values[index - 1]);
+}
+
+export function getZoneThresholds([, zone2, zone3, zone4, zone5]: ZoneBounds): ZoneThresholds {
+    return [zone2, zone3, zone4, zone5];
+}
+
+/**
+ * Rounds recorded bounds up to whole bpm, which keeps every whole-bpm sample in its zone.
+ * An outer bound of 0 is an open end. Returns `null` unless they describe five ascending zones.
+ */
+export function normalizeZoneBounds(boundsBpm: readonly (number | null)[]): ZoneBounds | null {
+    const rounded = boundsBpm.map((bpm) => (bpm && Number.isFinite(bpm) ? Math.ceil(bpm) : null));
+    const [minimum, zone2, zone3, zone4, zone5, maximum] = rounded;
+    if (rounded.length !== 6 || !zone2 || !zone3 || !zone4 || !zone5) return null;
+    if (!isStrictlyAscending(rounded.filter((bpm) => bpm !== null))) return null;
+    return [minimum, zone2, zone3, zone4, zone5, maximum];
+}
