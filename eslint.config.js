@@ -76,7 +76,11 @@ module.exports = defineConfig([
     restrictImports("src/**", ["types/"], []),
     restrictImports("src/utils/**", ["utils/", "types/"], ["date-fns"]),
     restrictImports("src/theme/**", ["theme/", "types/"], ANY_PACKAGE),
-    restrictImports("src/services/**", ["services/(?!.*\\.bridge)", "utils/", "types/"], ["zod"]),
+    restrictImports(
+        "src/services/**",
+        ["services/(?!.*\\.bridge)", "utils/", "types/"],
+        ["zod", "fast-deep-equal"],
+    ),
     restrictImports("src/services/**/*.bridge.ts", ["services/", "utils/", "types/"], ANY_PACKAGE),
     restrictImports(
         "src/store/**",
