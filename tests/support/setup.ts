@@ -1,3 +1,9 @@
+import { NOW_MS } from "@/tests/support/builders";
+
+beforeEach(() => {
+    jest.useFakeTimers({ now: NOW_MS, doNotFake: ["nextTick", "queueMicrotask"] });
+});
+
 jest.mock(
     "react-native-safe-area-context",
     () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

@@ -1,0 +1,51 @@
+import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
+import { createFakeHealthData } from "@/dev/fakes/healthData";
+import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
+import { createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
+import { createMemoryWidgetBridge } from "@/dev/fakes/memoryWidgetBridge";
+import { createAppStorage } from "@/src/services/storage/storage.service";
+
+function spyOnMethods(methods) {
+    return Object.fromEntries(
+        Object.entries(methods).map(([name, method]) => [name, jest.fn(method)]),
+    );
+}
+
+/** Creates `AppDependencies` from fakes, with the state behind them, which outlives a launch. */
+export function createDevice(healthOverrides = {}) {
+    const healthData = createFakeHealthData(healthOverrides);
+    const storedValues = new Map();
+    const keyValueStore = spyOnMethods(createMemoryKeyValueStore(storedValues));
+    return {
+        healthData,
+        storedValues,
+        keyValueStore,
+        healthSource: spyOnMethods(createFakeHealthSource(healthData)),
+        storage: createAppStorage(keyValueStore),
+        widgetBridge: createMemoryWidgetBridge(),
+        diagnostics: createMemoryDiagnostics(),
+        systemActions: {
+            openHealthSettings: jest.fn(async () => {}),
+            confirmAction: jest.fn(async () => true),
+            subscribeToUncaughtErrors: jest.fn(() => () => {}),
+        },
+        region: { locale: "en-GB", uses24HourClock: true, weekStart: "mon", distanceUnit: "km" },
+    };
+}
+
+/** Awaits `action` before the `callNumber`-th next call of `mock`. If it throws, the call rejects. */
+export function interceptCall(mock, callNumber, action) {
+    const implementation = mock.getMockImplementation();
+    let callCount = 0;
+    mock.mockImplementation(async (...args) => {
+        if (++callCount === callNumber) await action();
+        return implementation(...args);
+    });
+}
+
+/** Makes every call of `mock` reject with `error`. Returns the function that restores it. */
+export function rejectCalls(mock, error = new Error("Injected failure")) {
+    const implementation = mock.getMockImplementation();
+    mock.mockRejectedValue(error);
+    return () => mock.mockImplementation(implementation);
+}

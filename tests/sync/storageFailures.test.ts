@@ -1,0 +1,77 @@
+import { buildDailyRecordings, NOW_MS } from "@/tests/support/builders";
+import { rejectCalls } from "@/tests/support/device";
+import { importRecordings, launchStores } from "@/tests/support/launchStores";
+
+async function importAnnotatedRun() {
+    const { device, app } = await importRecordings(buildDailyRecordings(10));
+    await app.annotateRun("day-9", { note: "Hills" });
+    return { device, app };
+}
+
+test("full storage fails the sync", async () => {
+    const { device, app } = await importRecordings([]);
+    device.healthData.recordings = buildDailyRecordings(1);
+    rejectCalls(device.keyValueStore.multiSet);
+    await app.startSync();
+    expect(app.getFailure()).toBe("storage");
+    expect(app.getSettings().lastSyncAtMs).toBe(NOW_MS);
+});
+
+test("a note typed while storage is full is saved by the next sync that has space", async () => {
+    const { device, app } = await importRecordings(buildDailyRecordings(1));
+    const restoreWrites = rejectCalls(device.keyValueStore.multiSet);
+    await app.annotateRun("day-0", { note: "Hills" });
+    restoreWrites();
+    await app.startSync();
+    expect((await launchStores(device)).getEntry("day-0").note).toBe("Hills");
+});
+
+test.each(["{", "null", '{"id":"day-9"}'])(
+    "the invalid run record %s is imported again with its note",
+    async (json) => {
+        const { device } = await importAnnotatedRun();
+        device.storedValues.set("mostly-easy:run:day-9", json);
+        const relaunched = await launchStores(device);
+        await relaunched.startSync();
+        expect(relaunched.getEntry("day-9")).toMatchObject({
+            note: "Hills",
+            run: { hasZoneData: true },
+        });
+    },
+);
+
+test("an invalid annotation stays in storage", async () => {
+    const { device } = await importAnnotatedRun();
+    device.storedValues.set("mostly-easy:annotation:day-9", '{"note":"Hills"');
+    await (await launchStores(device)).reimportRuns();
+    expect(device.storedValues.get("mostly-easy:annotation:day-9")).toBe('{"note":"Hills"');
+});
+
+test("an invalid settings field takes its default and leaves the others", async () => {
+    const { device } = await importAnnotatedRun();
+    device.storedValues.set("mostly-easy:settings", '{"targetModel":"flat","weekStart":"sun"}');
+    expect((await launchStores(device)).getSettings()).toMatchObject({
+        targetModel: "pyramidal",
+        weekStart: "sun",
+    });
+});
+
+describe.each([
+    ["unreadableStorage", (device) => rejectCalls(device.keyValueStore.getAllKeys)],
+    ["newerFormat", (device) => device.storedValues.set("mostly-easy:version", "2")],
+])("a launch with %s", (expectedStatus, injectFault) => {
+    test("reports that status", async () => {
+        const { device } = await importAnnotatedRun();
+        injectFault(device);
+        const { lifecycleStore } = await launchStores(device);
+        expect(lifecycleStore.getState().launchStatus).toBe(expectedStatus);
+    });
+
+    test("writes nothing", async () => {
+        const { device } = await importAnnotatedRun();
+        injectFault(device);
+        const valuesBefore = new Map(device.storedValues);
+        await (await launchStores(device)).startSync();
+        expect(device.storedValues).toEqual(valuesBefore);
+    });
+});
