@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const TEST_FILES = ["**/*.test.*", "tests/**", "e2e/**"];
 const ANY_PACKAGE = [".*"];
@@ -43,6 +43,7 @@ const FEATURES = [
 module.exports = defineConfig([
     globalIgnores(["build", "ios", "android", "**/.expo"]),
     expoConfig,
+    { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
     {
         files: ["**/*.ts", "**/*.tsx"],
         ignores: TEST_FILES,
@@ -79,13 +80,13 @@ module.exports = defineConfig([
     restrictImports(
         "src/services/**",
         ["services/(?!.*\\.bridge)", "utils/", "types/"],
-        ["zod", "fast-deep-equal"],
+        ["date-fns", "fast-deep-equal", "zod"],
     ),
     restrictImports("src/services/**/*.bridge.ts", ["services/", "utils/", "types/"], ANY_PACKAGE),
     restrictImports(
         "src/store/**",
         ["store/", "services/(?!.*\\.bridge)", "utils/", "types/"],
-        ["zustand", "memoize-one", "p-limit"],
+        ["date-fns", "memoize-one", "p-limit", "zustand"],
     ),
     restrictImports(
         "src/{providers,hooks}/**",

@@ -46,6 +46,10 @@ export function listPeriods(firstPeriod: Period, endMs: number): Period[] {
     return periods;
 }
 
+export function isSamePeriod(first: Period, second: Period): boolean {
+    return first.startMs === second.startMs && first.granularity === second.granularity;
+}
+
 export function containsTime({ startMs, endMs }: TimeInterval, timeMs: number): boolean {
     return timeMs >= startMs && timeMs < endMs;
 }

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { EmptyState } from "@/src/features/components/EmptyState";
+import { ImportProgress } from "@/src/features/components/status/ImportProgress";
+import { SyncProblem } from "@/src/features/components/status/SyncProblem";
+import { useRunLog } from "@/src/hooks/useRunLog";
+import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+
+/** Shows the sync state above `children`, or instead of them while no run is cached. */
+export function RunDataBoundary({ children }: { children: ReactNode }): ReactElement {
+    const hasRuns = useRunLog().length > 0;
+    const hasAccess = useSetting("healthAccess") === "granted";
+    const hasSynced = useSetting("lastSyncAtMs") !== null;
+    const hasFailed = useSyncStore((state) => state.failure !== null);
+
+    if (!hasRuns && (hasFailed || !hasAccess)) return <SyncProblem layout="emptyState" />;
+    if (!hasRuns && !hasSynced) {
+        return (
+            <EmptyState
+                icon="run"
+                title="Importing your runs"
+                message="The newest come first, so your pyramid appears in a moment."
+            >
+                <ImportProgress />
+            </EmptyState>
+        );
+    }
+    return (
+        <>
+            <SyncProblem layout="banner" />
+            <ImportProgress />
+            {children}
+        </>
+    );
+}

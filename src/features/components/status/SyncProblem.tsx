@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/src/features/components/Banner";
+import { Button } from "@/src/features/components/Button";
+import { EmptyState } from "@/src/features/components/EmptyState";
+import { AccessActions } from "@/src/features/components/status/AccessActions";
+import { ACCESS_MESSAGES, FAILURE_MESSAGES } from "@/src/features/components/status/statusMessages";
+import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+
+type Props = { layout: "banner" | "emptyState" };
+
+/** Explains a failed sync or missing access, with the action that resolves it. */
+export function SyncProblem({ layout }: Props): ReactElement | null {
+    const healthAccess = useSetting("healthAccess");
+    const failure = useSyncStore((state) => state.failure);
+    const startSync = useSyncStore((state) => state.startSync);
+    const Container = layout === "banner" ? Banner : EmptyState;
+
+    if (failure) {
+        return (
+            <Container icon="sync-alert" tone="warning" {...FAILURE_MESSAGES[failure]}>
+                <Button label="Retry" onPress={startSync} />
+            </Container>
+        );
+    }
+    if (healthAccess === "granted") return null;
+    return (
+        <Container icon="heart-off-outline" tone="warning" {...ACCESS_MESSAGES[healthAccess]}>
+            <AccessActions />
+        </Container>
+    );
+}

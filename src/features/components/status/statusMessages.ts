@@ -1,0 +1,43 @@
+import type { HealthAccessStatus } from "@/src/types/health.types";
+import type { SyncFailure } from "@/src/types/sync.types";
+
+type StatusMessage = { title: string; message: string };
+
+export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, StatusMessage> = {
+    denied: {
+        title: "No access to your health data",
+        message:
+            "To bring in your runs, allow Mostly Easy to read Exercise and Heart rate in Health Connect.",
+    },
+    unknown: {
+        title: "Can’t see your health data",
+        message:
+            "Either access is off, or Health has no workouts with heart rate yet. In Settings, go to Privacy & Security › Health › Mostly Easy and turn on Workouts and Heart Rate.",
+    },
+    unavailable: {
+        title: "Health data isn’t available",
+        message:
+            "This phone has no health store, or it needs an update before your runs can be read.",
+    },
+};
+
+export const FAILURE_MESSAGES: Record<SyncFailure, StatusMessage> = {
+    read: {
+        title: "Couldn’t finish syncing",
+        message: "Some of your health data couldn’t be read. Nothing was lost.",
+    },
+    quota: {
+        title: "Import paused",
+        message:
+            "Health Connect limits how much an app can read at once. Retry later to continue where it stopped.",
+    },
+    locked: {
+        title: "Import paused",
+        message:
+            "Health data can’t be read while your phone is locked. Retry to continue where it stopped.",
+    },
+    storage: {
+        title: "Couldn’t save your runs",
+        message: "Your phone may be out of space. Free some up, then retry.",
+    },
+};

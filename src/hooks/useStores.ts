@@ -1,0 +1,41 @@
+import { type ExtractState, useStore } from "zustand";
+
+import { useAppContext } from "@/src/providers/AppProvider";
+import type { AppStores } from "@/src/store/appStores";
+import type { Settings } from "@/src/types/settings.types";
+
+type Selector<Name extends keyof AppStores, Value> = (
+    state: ExtractState<AppStores[Name]>,
+) => Value;
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+    return useStore(useAppContext().settingsStore, (state) => state.settings[key]);
+}
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<void> {
+    return useStore(useAppContext().settingsStore, (state) => state.updateSettings);
+}
+
+export function useSetFallbackZones(): AppStores["setFallbackZones"] {
+    return useAppContext().setFallbackZones;
+}
+
+export function useAnnotationsStore<Value>(selector: Selector<"annotationsStore", Value>): Value {
+    return useStore(useAppContext().annotationsStore, selector);
+}
+
+export function useSelectionStore<Value>(selector: Selector<"selectionStore", Value>): Value {
+    return useStore(useAppContext().selectionStore, selector);
+}
+
+export function useSyncStore<Value>(selector: Selector<"syncStore", Value>): Value {
+    return useStore(useAppContext().syncStore, selector);
+}
+
+export function useWritesStore<Value>(selector: Selector<"writesStore", Value>): Value {
+    return useStore(useAppContext().writesStore, selector);
+}
+
+export function useLifecycleStore<Value>(selector: Selector<"lifecycleStore", Value>): Value {
+    return useStore(useAppContext().lifecycleStore, selector);
+}

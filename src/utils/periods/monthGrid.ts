@@ -1,0 +1,29 @@
+import type { DayStatus } from "@/src/types/runs.types";
+import type { Period } from "@/src/types/time.types";
+import { splitIntoChunks } from "@/src/utils/collections/arrays";
+import { containsTime, getPeriod, listPeriods } from "@/src/utils/periods/periods";
+import type { Timeline } from "@/src/utils/periods/timeline";
+import { getDayStatus } from "@/src/utils/runs/dayStatus";
+import { listEntries } from "@/src/utils/runs/runQueries";
+
+export type GridDay = {
+    day: Period;
+    status: DayStatus;
+    isInMonth: boolean;
+    isToday: boolean;
+    isFuture: boolean;
+};
+
+/** Returns the whole weeks that cover `month`. */
+export function buildMonthGrid({ log, todayMs, weekStart }: Timeline, month: Period): GridDay[][] {
+    const { startMs } = getPeriod(month.startMs, "week", weekStart);
+    const { endMs } = getPeriod(month.endMs - 1, "week", weekStart);
+    const days = listPeriods(getPeriod(startMs, "day", weekStart), endMs).map((day) => ({
+        day,
+        status: getDayStatus(listEntries(log, day)),
+        isInMonth: containsTime(month, day.startMs),
+        isToday: containsTime(day, todayMs),
+        isFuture: day.startMs > todayMs,
+    }));
+    return splitIntoChunks(days, 7);
+}
