@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/src/features/components/Touchable";
+import { useDateFormatter } from "@/src/hooks/useSystem";
+import { LOW_INTENSITY_COLOR } from "@/src/theme/colors";
+import { useColors } from "@/src/theme/useColors";
+import type { TrendPoint } from "@/src/utils/charts/trend";
+import { formatPeriodTitle } from "@/src/utils/format/dates";
+import { LOW_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+
+export const TREND_PLOT_HEIGHT = 68;
+
+type Props = { point: TrendPoint; isSelected: boolean; onPress(): void };
+
+export function TrendBar({ point: { period, lowPct }, isSelected, onPress }: Props): ReactElement {
+    const colors = useColors();
+    const title = formatPeriodTitle(period, useDateFormatter());
+    const onTargetColor = isSelected ? LOW_INTENSITY_COLOR : `${LOW_INTENSITY_COLOR}8C`;
+    const underTargetColor = isSelected ? colors.secondaryText : colors.mutedFill;
+
+    return (
+        <Touchable
+            aria-label={`${title}, ${lowPct === null ? "too little data" : `${lowPct} percent low intensity`}`}
+            aria-selected={isSelected}
+            disabled={lowPct === null}
+            onPress={onPress}
+            style={styles.slot}
+        >
+            <View style={styles.plot}>
+                {lowPct !== null && (
+                    <View
+                        style={[
+                            styles.bar,
+                            {
+                                height: `${lowPct}%`,
+                                backgroundColor:
+                                    lowPct >= LOW_TARGET_PCT ? onTargetColor : underTargetColor,
+                            },
+                        ]}
+                    />
+                )}
+            </View>
+            <View style={[styles.marker, isSelected && { backgroundColor: colors.text }]} />
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    slot: { flex: 1, gap: 3, paddingHorizontal: 3 },
+    plot: { height: TREND_PLOT_HEIGHT, justifyContent: "flex-end" },
+    bar: { minHeight: 2, borderRadius: 4 },
+    marker: { height: 3, borderRadius: 2 },
+});

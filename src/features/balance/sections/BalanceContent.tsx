@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+
+import { BreakdownSection } from "@/src/features/balance/sections/BreakdownSection";
+import { EmptyPeriodSection } from "@/src/features/balance/sections/EmptyPeriodSection";
+import { LowIntensitySection } from "@/src/features/balance/sections/LowIntensitySection";
+import { MissingZonesSection } from "@/src/features/balance/sections/MissingZonesSection";
+import { TrendSection } from "@/src/features/balance/sections/TrendSection";
+import { Zone3SourcesSection } from "@/src/features/balance/sections/Zone3SourcesSection";
+import { Banner } from "@/src/features/components/Banner";
+import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
+import { PyramidCard } from "@/src/features/components/zones/PyramidCard";
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useSelectionStore, useSetting } from "@/src/hooks/useStores";
+import { useTimeline } from "@/src/hooks/useTimeline";
+import type { Period } from "@/src/types/time.types";
+import type { ZoneIndex } from "@/src/types/zones.types";
+import { buildBalance } from "@/src/utils/periods/balance";
+import { getClampedPeriod } from "@/src/utils/periods/timeline";
+
+type Props = { onTrendPress(): void };
+
+export function BalanceContent({ onTrendPress }: Props): ReactElement {
+    const navigation = useAppNavigation();
+    const timeline = useTimeline();
+    const targetModel = useSetting("targetModel");
+    const selection = useSelectionStore((state) => state);
+
+    const granularity = selection.granularity === "day" ? "week" : selection.granularity;
+    const period = getClampedPeriod(timeline, selection.anchorMs, granularity);
+    const { summary, hasDriftWarning, zone3Sources, missingZonesCount, latestPeriodWithData } =
+        buildBalance(timeline, period);
+    const { zoneSec } = summary;
+
+    function openZoneVolume(zoneIndex: ZoneIndex): void {
+        selection.setHighlightedZone(zoneIndex);
+        navigation.navigate("Tabs", { screen: "Volume" });
+    }
+
+    function selectTrendPeriod(trendPeriod: Period): void {
+        onTrendPress();
+        selection.selectPeriod(trendPeriod);
+    }
+
+    if (!latestPeriodWithData && missingZonesCount > 0) {
+        return <MissingZonesSection runCount={missingZonesCount} layout="emptyState" />;
+    }
+    return (
+        <>
+            <PeriodPicker
+                timeline={timeline}
+                period={period}
+                granularities={["week", "month", "year"]}
+            />
+            {hasDriftWarning && (
+                <Banner
+                    icon="trending-up"
+                    tone="warning"
+                    title="Easy runs may be drifting into Zone 3"
+                    message={granularity === "week" ? undefined : "This week"}
+                />
+            )}
+            {summary.runCount > 0 ? (
+                <>
+                    <PyramidCard
+                        zoneSec={zoneSec}
+                        granularity={granularity}
+                        targetModel={targetModel}
+                        onSelectZone={openZoneVolume}
+                    />
+                    <LowIntensitySection zoneSec={zoneSec} />
+                </>
+            ) : (
+                <EmptyPeriodSection
+                    latestPeriod={latestPeriodWithData}
+                    onSelect={selection.selectPeriod}
+                />
+            )}
+            {missingZonesCount > 0 && (
+                <MissingZonesSection runCount={missingZonesCount} layout="banner" />
+            )}
+            {zone3Sources.length > 0 && <Zone3SourcesSection runs={zone3Sources} />}
+            {summary.runCount > 0 && (
+                <BreakdownSection
+                    zoneSec={zoneSec}
+                    targetModel={targetModel}
+                    onSelectZone={openZoneVolume}
+                />
+            )}
+            <TrendSection log={timeline.log} selectedPeriod={period} onSelect={selectTrendPeriod} />
+        </>
+    );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/src/features/components/Button";
+import { EmptyState } from "@/src/features/components/EmptyState";
+import type { Period } from "@/src/types/time.types";
+
+type Props = { latestPeriod: Period | null; onSelect(period: Period): void };
+
+export function EmptyPeriodSection({ latestPeriod, onSelect }: Props): ReactElement {
+    return (
+        <EmptyState
+            icon="run"
+            title={latestPeriod ? "No shape to show" : "Record a run with your watch"}
+            message="No runs with zone data in this period."
+        >
+            {latestPeriod && (
+                <Button
+                    label={`Go to latest ${latestPeriod.granularity} with data`}
+                    onPress={() => onSelect(latestPeriod)}
+                />
+            )}
+        </EmptyState>
+    );
+}

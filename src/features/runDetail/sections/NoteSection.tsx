@@ -1,0 +1,72 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/features/components/AppText";
+import { Button } from "@/src/features/components/Button";
+import { Card } from "@/src/features/components/Card";
+import { TextField } from "@/src/features/components/TextField";
+
+const MAX_NOTE_LENGTH = 500;
+
+type Props = { savedNote: string; onSave(note: string): void };
+
+/** Saves on blur, on unmount, and when the app leaves the foreground. */
+export function NoteSection({ savedNote, onSave }: Props): ReactElement {
+    const [draft, setDraft] = useState(savedNote);
+
+    function saveDraft(): void {
+        if (draft !== savedNote) onSave(draft);
+    }
+
+    function deleteNote(): void {
+        setDraft("");
+        onSave("");
+    }
+
+    const saveLatestDraft = useEffectEvent(saveDraft);
+    useEffect(() => {
+        const subscription = AppState.addEventListener("change", (state) => {
+            if (state !== "active") saveLatestDraft();
+        });
+        return () => {
+            subscription.remove();
+            saveLatestDraft();
+        };
+    }, []);
+
+    return (
+        <Card>
+            <View style={styles.header}>
+                <AppText variant="heading" role="heading">
+                    Note
+                </AppText>
+                <AppText
+                    variant="caption"
+                    color="secondaryText"
+                    aria-label={`${draft.length} of ${MAX_NOTE_LENGTH} characters`}
+                >
+                    {draft.length} / {MAX_NOTE_LENGTH}
+                </AppText>
+            </View>
+            <TextField
+                aria-label="Note"
+                placeholder="How did it feel?"
+                multiline
+                maxLength={MAX_NOTE_LENGTH}
+                value={draft}
+                onChangeText={setDraft}
+                onBlur={saveDraft}
+                style={styles.input}
+            />
+            {draft !== "" && (
+                <Button label="Delete note" variant="destructive" onPress={deleteNote} />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+    // A growing field would extend under the keyboard, so long text scrolls inside it.
+    input: { height: 120, textAlignVertical: "top" },
+});

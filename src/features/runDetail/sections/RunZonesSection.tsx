@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/features/components/AppText";
+import { Card } from "@/src/features/components/Card";
+import { ProgressBar } from "@/src/features/components/ProgressBar";
+import { ZONE_COLORS } from "@/src/theme/colors";
+import type { Run } from "@/src/types/runs.types";
+import type { ZoneBounds } from "@/src/types/zones.types";
+import { formatZoneName } from "@/src/utils/format/labels";
+import { formatDecimalPct, formatMinutes } from "@/src/utils/format/quantities";
+import { formatZoneRange } from "@/src/utils/format/zoneText";
+import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
+import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
+
+type Props = { run: Run; boundsBpm: ZoneBounds };
+
+export function RunZonesSection({ run, boundsBpm }: Props): ReactElement {
+    const zonePct = getZonePct(run.zoneSec);
+    return (
+        <Card title="Time in zones">
+            {DESCENDING_ZONE_INDEXES.map((zoneIndex) => (
+                <View key={zoneIndex} accessible style={styles.zone}>
+                    <View style={styles.labels}>
+                        <AppText variant="label">{formatZoneName(zoneIndex)}</AppText>
+                        <AppText variant="caption" color="secondaryText" style={styles.range}>
+                            {formatZoneRange(zoneIndex, boundsBpm)}
+                        </AppText>
+                        <AppText variant="label">
+                            {formatMinutes(run.zoneSec[zoneIndex])} min
+                        </AppText>
+                        <AppText
+                            variant="caption"
+                            color="secondaryText"
+                            align="right"
+                            style={styles.share}
+                        >
+                            {formatDecimalPct(zonePct[zoneIndex])}
+                        </AppText>
+                    </View>
+                    <ProgressBar valuePct={zonePct[zoneIndex]} color={ZONE_COLORS[zoneIndex]} />
+                </View>
+            ))}
+            <AppText variant="caption" color="secondaryText">
+                {run.zoneBoundsSource === "workout"
+                    ? "Zones recorded with this run"
+                    : "Zones from My zones in Settings"}
+            </AppText>
+            {hasLowCoverage(run.heartRateSec, run.durationSec) && (
+                <AppText variant="captionStrong" color="warningText">
+                    Heart rate covers {getCoveragePct(run.heartRateSec, run.durationSec)}% of this
+                    run
+                </AppText>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    zone: { gap: 4 },
+    labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
+    range: { flexGrow: 1 },
+    share: { minWidth: 42, fontVariant: ["tabular-nums"] },
+});
