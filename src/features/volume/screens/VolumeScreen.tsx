@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/src/features/components/EmptyState";
+import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
+import { TabScreen } from "@/src/features/components/screen/TabScreen";
+import { RunDataBoundary } from "@/src/features/components/status/RunDataBoundary";
+import { VolumeChartSection } from "@/src/features/volume/sections/VolumeChartSection";
+import { useSelectionStore } from "@/src/hooks/useStores";
+import { useTimeline } from "@/src/hooks/useTimeline";
+import { getClampedPeriod } from "@/src/utils/periods/timeline";
+import { isCounted } from "@/src/utils/runs/runQueries";
+
+export function VolumeScreen(): ReactElement {
+    const timeline = useTimeline();
+    const { anchorMs, granularity, highlightedZone, setHighlightedZone } = useSelectionStore(
+        (state) => state,
+    );
+    const period = getClampedPeriod(timeline, anchorMs, granularity);
+
+    return (
+        <TabScreen title="Volume">
+            <RunDataBoundary>
+                <PeriodPicker
+                    timeline={timeline}
+                    period={period}
+                    granularities={["day", "week", "month", "year"]}
+                />
+                {timeline.log.some(isCounted) ? (
+                    <VolumeChartSection
+                        timeline={timeline}
+                        selectedPeriod={period}
+                        highlightedZone={highlightedZone}
+                        onClearHighlight={() => setHighlightedZone(null)}
+                    />
+                ) : (
+                    <EmptyState
+                        icon="chart-bar-stacked"
+                        title="No zone time yet"
+                        message="Record a run with your watch. If your runs come without zones, set My zones in Settings."
+                    />
+                )}
+            </RunDataBoundary>
+        </TabScreen>
+    );
+}
