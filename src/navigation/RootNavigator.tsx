@@ -1,0 +1,76 @@
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { OnboardingScreen } from "@/src/features/onboarding/screens/OnboardingScreen";
+import {
+    getPeriodDetailOptions,
+    PeriodDetailScreen,
+} from "@/src/features/periodDetail/screens/PeriodDetailScreen";
+import { RunDetailScreen } from "@/src/features/runDetail/screens/RunDetailScreen";
+import { MyZonesScreen } from "@/src/features/settings/screens/MyZonesScreen";
+import { PrivacyScreen } from "@/src/features/settings/screens/PrivacyScreen";
+import { useDeepLinks } from "@/src/hooks/useDeepLinks";
+import { useForegroundRefresh } from "@/src/hooks/useForegroundRefresh";
+import { useSetting } from "@/src/hooks/useStores";
+import { TabNavigator } from "@/src/navigation/TabNavigator";
+import { useNavigationTheme } from "@/src/theme/useNavigationTheme";
+import type { RootStackParams } from "@/src/types/navigation.types";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+    const onboardingDone = useSetting("onboardingDone");
+    const navigation = useNavigationContainerRef<RootStackParams>();
+    useDeepLinks(navigation);
+    useForegroundRefresh();
+
+    return (
+        <NavigationContainer ref={navigation} theme={useNavigationTheme()}>
+            <Stack.Navigator
+                screenOptions={{
+                    headerBackButtonDisplayMode: "minimal",
+                    headerTitleAlign: "center",
+                }}
+            >
+                {onboardingDone ? (
+                    <>
+                        <Stack.Screen
+                            name="Tabs"
+                            component={TabNavigator}
+                            options={{ headerShown: false, title: "Mostly Easy" }}
+                        />
+                        <Stack.Screen
+                            name="PeriodDetail"
+                            component={PeriodDetailScreen}
+                            options={getPeriodDetailOptions}
+                        />
+                        <Stack.Screen
+                            name="RunDetail"
+                            component={RunDetailScreen}
+                            options={{ title: "Run" }}
+                        />
+                        <Stack.Screen
+                            name="MyZones"
+                            component={MyZonesScreen}
+                            options={{ title: "My zones" }}
+                        />
+                    </>
+                ) : (
+                    <Stack.Screen
+                        name="Onboarding"
+                        component={OnboardingScreen}
+                        options={{ headerShown: false }}
+                    />
+                )}
+                <Stack.Screen
+                    // Health Connect can open it during onboarding. A new key then removes it from the stack.
+                    navigationKey={String(onboardingDone)}
+                    name="Privacy"
+                    component={PrivacyScreen}
+                    options={{ title: "Privacy note" }}
+                />
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,3 @@
+import type { AppDependencies } from "@/src/types/dependencies.types";
+
+export function createDependencies(): AppDependencies;
