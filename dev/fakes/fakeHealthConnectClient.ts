@@ -1,3 +1,6 @@
+import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
+import type { TimeInterval } from "@/src/types/time.types";
+import { sumValues } from "@/src/utils/collections/arrays";
 import type {
     Permission,
     ReadRecordsOptions,
@@ -11,9 +14,6 @@ import {
     listReadableRecordings,
     type Recording,
 } from "@/dev/fakes/healthData";
-import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
-import type { TimeInterval } from "@/src/types/time.types";
-import { sumValues } from "@/src/utils/collections/arrays";
 
 const DEFAULT_PAGE_SIZE = 1000;
 

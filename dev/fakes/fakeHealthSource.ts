@@ -1,5 +1,6 @@
-import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
 import type { HealthSource, HeartRateSample } from "@/src/types/health.types";
+
+import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
 
 export function createFakeHealthSource(data: FakeHealthData): HealthSource {
     return {
