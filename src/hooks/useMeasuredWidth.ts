@@ -1,13 +1,8 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
-/** `width` is 0 until the first layout. A hidden tab reports 0 too, which is ignored. */
+/** `width` is 0 while the view has no layout. */
 export function useMeasuredWidth(): { width: number; onLayout(event: LayoutChangeEvent): void } {
     const [width, setWidth] = useState(0);
-    return {
-        width,
-        onLayout({ nativeEvent: { layout } }) {
-            if (layout.width > 0) setWidth(layout.width);
-        },
-    };
+    return { width, onLayout: (event) => setWidth(event.nativeEvent.layout.width) };
 }

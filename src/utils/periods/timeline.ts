@@ -1,6 +1,6 @@
 import type { RunLog } from "@/src/types/runs.types";
 import type { Granularity, Period, WeekStart } from "@/src/types/time.types";
-import { getPeriod, listPeriods } from "@/src/utils/periods/periods";
+import { getPeriod } from "@/src/utils/periods/periods";
 
 /** The inputs of every period computation. `todayMs` is the start of the current day. */
 export type Timeline = { log: RunLog; todayMs: number; weekStart: WeekStart };
@@ -17,10 +17,4 @@ export function getClampedPeriod(
 ): Period {
     const clampedMs = Math.min(Math.max(anchorMs, getOldestMs(timeline)), timeline.todayMs);
     return getPeriod(clampedMs, granularity, timeline.weekStart);
-}
-
-/** Returns every period from the oldest run to today, including empty ones. */
-export function listTimelinePeriods(timeline: Timeline, granularity: Granularity): Period[] {
-    const firstPeriod = getPeriod(getOldestMs(timeline), granularity, timeline.weekStart);
-    return listPeriods(firstPeriod, timeline.todayMs + 1);
 }

@@ -1,60 +1,51 @@
-import { FlashList, type ViewToken } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AXIS_WIDTH, MIN_SLOT_WIDTH } from "@/src/features/volume/components/chartLayout";
+import {
+    AXIS_WIDTH,
+    CHART_HEIGHT,
+    MIN_SLOT_WIDTH,
+} from "@/src/features/volume/components/chartLayout";
+import { type IndexRange, PeriodList } from "@/src/features/volume/components/PeriodList";
 import { VolumeBar } from "@/src/features/volume/components/VolumeBar";
 import { VolumeGrid } from "@/src/features/volume/components/VolumeGrid";
+import { useMeasuredWidth } from "@/src/hooks/useMeasuredWidth";
 import type { RunLog } from "@/src/types/runs.types";
 import type { Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
 import { buildVolumeAxis } from "@/src/utils/charts/volumeAxis";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 
-// A slot counts as visible once its bar, which is narrower than the slot, enters the viewport.
-const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 15 };
-
 type Props = {
     log: RunLog;
     periods: Period[];
     selectedIndex: number;
     highlightedZone: ZoneIndex | null;
-    width: number;
 };
 
-export function VolumeChart({
-    log,
-    periods,
-    selectedIndex,
-    highlightedZone,
-    width,
-}: Props): ReactElement {
+export function VolumeChart({ log, periods, selectedIndex, highlightedZone }: Props): ReactElement {
+    const { width, onLayout } = useMeasuredWidth();
+    const [scrolledRange, setScrolledRange] = useState<IndexRange | null>(null);
+    if (width === 0) return <View onLayout={onLayout} style={styles.chart} />;
+
     const listWidth = width - AXIS_WIDTH;
     const slotCount = Math.min(Math.floor(listWidth / MIN_SLOT_WIDTH), periods.length);
     const centeredIndex = Math.max(0, selectedIndex - Math.floor(slotCount / 2));
-    const initialIndex = Math.min(centeredIndex, periods.length - slotCount);
-
-    const [visiblePeriods, setVisiblePeriods] = useState(() =>
-        periods.slice(initialIndex, initialIndex + slotCount),
+    const startIndex = Math.min(centeredIndex, periods.length - slotCount);
+    const visibleRange = scrolledRange ?? { startIndex, endIndex: startIndex + slotCount };
+    const axis = buildVolumeAxis(
+        log,
+        periods.slice(visibleRange.startIndex, visibleRange.endIndex),
     );
-    const axis = buildVolumeAxis(log, visiblePeriods);
-
-    function updateVisiblePeriods({ viewableItems }: { viewableItems: ViewToken<Period>[] }): void {
-        if (viewableItems.length > 0) setVisiblePeriods(viewableItems.map((token) => token.item));
-    }
 
     return (
-        <>
+        <View onLayout={onLayout} style={styles.chart}>
             <VolumeGrid axis={axis} />
             <View style={styles.list}>
-                <FlashList
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    data={periods}
-                    keyExtractor={(period) => String(period.startMs)}
-                    initialScrollIndex={initialIndex}
-                    viewabilityConfig={VIEWABILITY_CONFIG}
-                    onViewableItemsChanged={updateVisiblePeriods}
+                <PeriodList
+                    periods={periods}
+                    initialIndex={visibleRange.startIndex}
+                    onVisibleRangeChange={setScrolledRange}
                     renderItem={({ item: period, index }) => (
                         <VolumeBar
                             period={period}
@@ -67,10 +58,11 @@ export function VolumeChart({
                     )}
                 />
             </View>
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    chart: { height: CHART_HEIGHT },
     list: { flex: 1, marginLeft: AXIS_WIDTH },
 });

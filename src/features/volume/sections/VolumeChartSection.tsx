@@ -5,14 +5,12 @@ import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
 import { Card } from "@/src/features/components/Card";
 import { ZoneSwatch } from "@/src/features/components/zones/ZoneSwatch";
-import { CHART_HEIGHT } from "@/src/features/volume/components/chartLayout";
 import { VolumeChart } from "@/src/features/volume/components/VolumeChart";
-import { useMeasuredWidth } from "@/src/hooks/useMeasuredWidth";
 import type { Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
 import { formatZoneAbbreviation, formatZoneName } from "@/src/utils/format/labels";
-import { isSamePeriod } from "@/src/utils/periods/periods";
-import { listTimelinePeriods, type Timeline } from "@/src/utils/periods/timeline";
+import { getPeriod, isSamePeriod, listPeriods } from "@/src/utils/periods/periods";
+import { getOldestMs, type Timeline } from "@/src/utils/periods/timeline";
 import { ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
 type Props = {
@@ -29,10 +27,11 @@ export function VolumeChartSection({
     onClearHighlight,
 }: Props): ReactElement {
     const { granularity } = selectedPeriod;
-    const { width, onLayout } = useMeasuredWidth();
+    const { todayMs, weekStart } = timeline;
+    const oldestMs = getOldestMs(timeline);
     const periods = useMemo(
-        () => listTimelinePeriods(timeline, granularity),
-        [timeline, granularity],
+        () => listPeriods(getPeriod(oldestMs, granularity, weekStart), todayMs + 1),
+        [oldestMs, granularity, weekStart, todayMs],
     );
     const selectedIndex = periods.findIndex((period) => isSamePeriod(period, selectedPeriod));
     const quantity =
@@ -40,19 +39,14 @@ export function VolumeChartSection({
 
     return (
         <Card title={`${quantity} per ${granularity}`}>
-            <View onLayout={onLayout} style={styles.chart}>
-                {width > 0 && (
-                    <VolumeChart
-                        // A new key opens the list at the selected period.
-                        key={`${granularity}:${selectedIndex}:${width}`}
-                        log={timeline.log}
-                        periods={periods}
-                        selectedIndex={selectedIndex}
-                        highlightedZone={highlightedZone}
-                        width={width}
-                    />
-                )}
-            </View>
+            <VolumeChart
+                // A new key opens the chart at the selected period.
+                key={`${granularity}:${selectedIndex}`}
+                log={timeline.log}
+                periods={periods}
+                selectedIndex={selectedIndex}
+                highlightedZone={highlightedZone}
+            />
             <View aria-hidden style={styles.legend}>
                 {ZONE_INDEXES.map((zoneIndex) => (
                     <View key={zoneIndex} style={styles.legendItem}>
@@ -71,7 +65,6 @@ export function VolumeChartSection({
 }
 
 const styles = StyleSheet.create({
-    chart: { height: CHART_HEIGHT },
     legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 18 },
     legendItem: { flexDirection: "row", alignItems: "center", gap: 5 },
 });
