@@ -1,5 +1,5 @@
-import { buildRunLog } from "@/src/utils/runs/runLog";
 import { getRunCharacter } from "@/src/utils/runs/runCharacter";
+import { buildRunLog } from "@/src/utils/runs/runLog";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;

@@ -50,5 +50,8 @@ export function formatPeriodTitle(
     if (granularity !== "week") return formatDate(startMs, TITLE_STYLES[granularity]);
     const lastMs = endMs - 1;
     const startStyle = isSameYear(startMs, lastMs) ? "dayMonth" : "dayMonthYear";
-    return `${formatDate(startMs, startStyle)} – ${formatDate(lastMs, "dayMonthYear")}`;
+    // Non-breaking spaces let a long title wrap only at the dash.
+    return [formatDate(startMs, startStyle), formatDate(lastMs, "dayMonthYear")]
+        .map((date) => date.replaceAll(" ", "\u00A0"))
+        .join(" – ");
 }

@@ -41,7 +41,12 @@ export function TrendBar({ point: { period, lowPct }, isSelected, onPress }: Pro
                     />
                 )}
             </View>
-            <View style={[styles.marker, isSelected && { backgroundColor: colors.text }]} />
+            <View
+                style={[
+                    styles.marker,
+                    { backgroundColor: isSelected ? colors.text : colors.border },
+                ]}
+            />
         </Touchable>
     );
 }

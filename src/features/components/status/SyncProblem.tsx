@@ -24,8 +24,16 @@ export function SyncProblem({ layout }: Props): ReactElement | null {
         );
     }
     if (healthAccess === "granted") return null;
+
+    const { title, message } = ACCESS_MESSAGES[healthAccess];
+    const cacheNotice = layout === "banner" ? "Your imported runs are kept. " : "";
     return (
-        <Container icon="heart-off-outline" tone="warning" {...ACCESS_MESSAGES[healthAccess]}>
+        <Container
+            icon="heart-off-outline"
+            tone="warning"
+            title={title}
+            message={cacheNotice + message}
+        >
             <AccessActions />
         </Container>
     );

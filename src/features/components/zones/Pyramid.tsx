@@ -17,7 +17,7 @@ import { formatSpokenZone } from "@/src/utils/format/zoneText";
 import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
 
 const ROW_HEIGHT = 36;
-const LABEL_WIDTH = 42;
+const LABEL_WIDTH = 46;
 const ANIMATION_MS = 200;
 // Keeps the outline's stroke inside the SVG viewport.
 const STROKE_MARGIN = 1;
