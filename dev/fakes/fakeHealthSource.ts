@@ -14,7 +14,7 @@ export function createFakeHealthSource(data: FakeHealthData): HealthSource {
         async listRunningWorkouts(sinceMs) {
             return listReadableRecordings(data)
                 .map(({ workout }) => workout)
-                .filter((workout) => workout.startMs >= (sinceMs ?? 0));
+                .filter((workout) => workout.startMs >= (sinceMs ?? -Infinity));
         },
         async listWorkoutIds() {
             return listReadableRecordings(data).map(({ workout }) => workout.id);

@@ -24,5 +24,7 @@ export function createFakeHealthData(overrides: Partial<FakeHealthData> = {}): F
 /** As in HealthKit, data without access is absent and causes no error. */
 export function listReadableRecordings(data: FakeHealthData): Recording[] {
     if (data.status !== "granted") return [];
-    return data.recordings.filter(({ workout }) => workout.startMs >= (data.readableSinceMs ?? 0));
+    return data.recordings.filter(
+        ({ workout }) => workout.startMs >= (data.readableSinceMs ?? -Infinity),
+    );
 }

@@ -48,6 +48,7 @@ const SESSIONS = {
 } satisfies Record<string, Segment[]>;
 
 export type SessionType = keyof typeof SESSIONS;
+export const SESSION_TYPES = Object.keys(SESSIONS) as SessionType[];
 
 const CARDIAC_DRIFT_BPM_PER_SEC = 5 / 3600;
 const RESPONSE_TIME_SEC = 25;
