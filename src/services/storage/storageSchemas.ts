@@ -14,22 +14,25 @@ const zoneThresholds = z.tuple([number, number, number, number]).refine(isStrict
 const zoneBounds = z.tuple([number.nullable(), number, number, number, number, number.nullable()]);
 const targetModel = z.enum(["pyramidal", "polarized"]);
 
-export const runSchema: z.ZodType<Run> = z.object({
-    id: z.string(),
-    startMs: number,
-    endMs: number,
-    durationSec: number,
-    distanceM: number.nullable(),
-    avgHr: number.nullable(),
-    heartRateSec: number,
-    zoneSec: zoneValues,
-    zoneBoundsBpm: zoneBounds.nullable(),
-    zoneBoundsSource: z.enum(["workout", "settings"]).nullable(),
-    hasZoneData: z.boolean(),
-    character: z.enum(["easy", "mixed", "moderate", "hard"]).nullable(),
-    hasReadError: z.boolean(),
-    importedAtMs: number,
-});
+// Validating every run is most of the launch time, so this schema is compiled.
+export const runSchema: z.ZodType<Run> = z.compile(
+    z.object({
+        id: z.string(),
+        startMs: number,
+        endMs: number,
+        durationSec: number,
+        distanceM: number.nullable(),
+        avgHr: number.nullable(),
+        heartRateSec: number,
+        zoneSec: zoneValues,
+        zoneBoundsBpm: zoneBounds.nullable(),
+        zoneBoundsSource: z.enum(["workout", "settings"]).nullable(),
+        hasZoneData: z.boolean(),
+        character: z.enum(["easy", "mixed", "moderate", "hard"]).nullable(),
+        hasReadError: z.boolean(),
+        importedAtMs: number,
+    }),
+);
 
 export const histogramSchema: z.ZodType<HeartRateHistogram> = z.object({
     minBpm: z.int(),
