@@ -1,0 +1,37 @@
+import { summarizePeriod } from "@/src/utils/periods/periodSummary";
+import { selectZone3Sources } from "@/src/utils/runs/zone3Sources";
+import { buildLog, buildRun, DAY_MS } from "@/tests/support/builders";
+
+const DRIFTED = [3, 38, 9, 0, 0];
+const EASY = [20, 30, 0, 0, 0];
+
+/** Returns the Zone 3 minutes of the runs that are selected from `zoneMinutesByRun`. */
+function selectSourceMinutes(zoneMinutesByRun) {
+    const runs = zoneMinutesByRun.map((zoneMinutes, index) =>
+        buildRun(index * DAY_MS, zoneMinutes),
+    );
+    const { zoneSec } = summarizePeriod(buildLog(runs), { startMs: 0, endMs: Infinity });
+    return selectZone3Sources(runs, zoneSec).map((run) => run.zoneSec[2] / 60);
+}
+
+test("over 20% in Zone 3 selects the three largest sources, in descending order", () => {
+    const runs = [10, 40, 20, 30].map((minutes) => [10, 10, minutes, 10, 0]);
+    expect(selectSourceMinutes(runs)).toEqual([40, 30, 20]);
+});
+
+test("five drifted runs are sources although their week is at 18%", () => {
+    expect(selectSourceMinutes(Array(5).fill(DRIFTED))).toEqual([9, 9, 9]);
+});
+
+test("two drifted runs of four are the only sources", () => {
+    expect(selectSourceMinutes([DRIFTED, DRIFTED, EASY, EASY])).toEqual([9, 9]);
+});
+
+test.each([
+    ["one drifted run", [DRIFTED]],
+    ["two drifted runs of five", [DRIFTED, DRIFTED, EASY, EASY, EASY]],
+    ["runs with exactly 10% in Zone 3", Array(2).fill([40, 50, 10, 0, 0])],
+    ["runs with exactly 5% in Zone 4", Array(2).fill([30, 50, 15, 5, 0])],
+])("a period with %s has no sources", (_, runs) => {
+    expect(selectSourceMinutes(runs)).toEqual([]);
+});
