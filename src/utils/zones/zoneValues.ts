@@ -21,7 +21,7 @@ export function getMiddleIntensity(values: ZoneValues): number {
 }
 
 /** Zone 4 + Zone 5. */
-export function getHighIntensity(values: ZoneValues): number {
+function getHighIntensity(values: ZoneValues): number {
     return values[3] + values[4];
 }
 

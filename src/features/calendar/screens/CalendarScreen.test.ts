@@ -1,0 +1,35 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { buildRecording } from "@/tests/support/builders";
+import { pressElement, renderOnboardedApp } from "@/tests/support/renderApp";
+import { openTab } from "@/tests/support/userActions";
+
+function swipeGrid(distance) {
+    const { props } = screen.getByTestId("month-grid");
+    props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 200, pageY: 0 } });
+    act(() => props.onResponderRelease({ nativeEvent: { pageX: 200 + distance, pageY: 0 } }));
+}
+
+beforeEach(async () => {
+    await renderOnboardedApp([
+        buildRecording("2026-12-15T08:00"),
+        buildRecording("2027-01-14T08:00", undefined, { distanceM: 12_300 }),
+    ]);
+    await openTab("Calendar");
+});
+
+test.each([
+    ["a swipe to the right", [100], "December 2026"],
+    ["a swipe to the right and back", [100, -100], "January 2027"],
+    ["a short swipe", [47], "January 2027"],
+    ["a swipe past the current month", [-100], "January 2027"],
+    ["a swipe past the oldest run", [100, 100], "December 2026"],
+])("%s of %j points shows %s", (_, distances, expectedTitle) => {
+    distances.forEach(swipeGrid);
+    expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+test("a press on a day lists its runs", async () => {
+    await pressElement(screen.getByLabelText("Today, Thu 14 Jan, Easy"));
+    expect(screen.getByRole("button", { name: /12\.3 km/ })).toBeVisible();
+});

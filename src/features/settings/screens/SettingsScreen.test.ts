@@ -1,0 +1,49 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildRecording } from "@/tests/support/builders";
+import { rejectCalls } from "@/tests/support/device";
+import { pressButton, renderOnboardedApp, restartApp } from "@/tests/support/renderApp";
+import { openTab, selectOption } from "@/tests/support/userActions";
+
+let device;
+
+beforeEach(async () => {
+    device = await renderOnboardedApp([buildRecording("2027-01-12T08:00", [70, 10, 5, 10, 5])]);
+    await openTab("Settings");
+});
+
+test("a new target model applies to Balance at once", async () => {
+    await selectOption("Polarized 80/20");
+    await openTab("Balance");
+    expect(screen.getByLabelText("Zone 1, 70 minutes, 70 percent, ideal 70 percent")).toBeVisible();
+});
+
+test("a new week start survives a restart", async () => {
+    await selectOption("Sunday");
+    await restartApp(device);
+    expect(screen.getByText("10 Jan – 16 Jan 2027")).toBeVisible();
+});
+
+test("the time of the last sync is shown", () => {
+    expect(screen.getByText("Last synced 14 Jan 2027 at 12:00")).toBeVisible();
+});
+
+test("a re-import reads changed heart rate", async () => {
+    device.healthData.recordings = [buildRecording("2027-01-12T08:00", [0, 0, 0, 100, 0])];
+    await pressButton("Re-import all runs");
+    await openTab("Balance");
+    expect(screen.getByLabelText("Verdict: Top-heavy")).toBeVisible();
+});
+
+test("a cancelled deletion changes nothing", async () => {
+    const expectedValues = new Map(device.storedValues);
+    device.systemActions.confirmAction.mockResolvedValue(false);
+    await pressButton("Delete all app data");
+    expect(device.storedValues).toEqual(expectedValues);
+});
+
+test("a failed deletion is reported", async () => {
+    rejectCalls(device.keyValueStore.multiRemove);
+    await pressButton("Delete all app data");
+    expect(screen.getByText("Couldn’t delete your data")).toBeVisible();
+});

@@ -1,0 +1,33 @@
+import { screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { buildDailyRecordings } from "@/tests/support/builders";
+import { createDevice } from "@/tests/support/device";
+import { pressButton, renderApp, renderOnboardedApp } from "@/tests/support/renderApp";
+import { openUrl } from "@/tests/support/systemEvents";
+import { openPeriodDetail, openTab, selectOption } from "@/tests/support/userActions";
+
+test("a widget's link opens Balance on the current week from any screen", async () => {
+    await renderOnboardedApp(buildDailyRecordings(20));
+    await openTab("Volume");
+    await selectOption("Month");
+    await pressButton("Previous month");
+    await openPeriodDetail();
+
+    await openUrl("mostlyeasy://balance");
+
+    expect(screen.getByText("11 Jan – 17 Jan 2027")).toBeVisible();
+    expect(screen.getByText("Zone breakdown")).toBeVisible();
+});
+
+test("a widget's link does not skip onboarding", async () => {
+    await renderApp(createDevice());
+    await openUrl("mostlyeasy://balance");
+    expect(screen.getByText("Connect health data")).toBeVisible();
+});
+
+test("the privacy link opens the note on a cold start before onboarding", async () => {
+    Linking.getInitialURL.mockResolvedValueOnce("mostlyeasy://privacy");
+    await renderApp(createDevice());
+    expect(screen.getByText("Your data stays with you")).toBeVisible();
+});
