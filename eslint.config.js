@@ -43,6 +43,13 @@ const FEATURES = [
 module.exports = defineConfig([
     globalIgnores(["build", "ios", "android", "**/.expo"]),
     expoConfig,
+    {
+        settings: {
+            "import/resolver": {
+                typescript: { extensions: [".ts", ".tsx", ".d.ts", ".js", ".json", ".ios.ts"] },
+            },
+        },
+    },
     { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
     {
         files: ["**/*.ts", "**/*.tsx"],

@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "@/scripts/findChromium";
+import { findChromium } from "./scripts/findChromium";
 
 const PORT = 8097;
 

@@ -4,7 +4,7 @@ import { completeOnboarding, openTab } from "@/e2e/userActions";
 
 async function openNewestRun(page) {
     await openTab(page, "Balance");
-    await page.getByRole("button", { name: /^\d+ runs/ }).click();
+    await page.getByRole("button", { name: /so far/ }).click();
     await page
         .getByRole("button", { name: /^\w{3} \d+ Jan.* km/ })
         .first()
