@@ -30,7 +30,11 @@ export async function navigateBack() {
     const stackScreens = screen.UNSAFE_root.findAll(
         ({ type, props }) => type === "RNSScreen" && props.onDismissed,
     );
-    act(() => stackScreens.at(-1).props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+    const { props } = stackScreens.at(-1);
+    const handleEvent = props.preventNativeDismiss
+        ? props.onNativeDismissCancelled
+        : props.onDismissed;
+    act(() => handleEvent({ nativeEvent: { dismissCount: 1 } }));
     await flushUpdates();
 }
 
