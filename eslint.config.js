@@ -45,6 +45,7 @@ module.exports = defineConfig([
     expoConfig,
     {
         settings: {
+            "import/internal-regex": "^@/",
             "import/resolver": {
                 typescript: { extensions: [".ts", ".tsx", ".d.ts", ".js", ".json", ".ios.ts"] },
             },

@@ -1,12 +1,12 @@
-import { App } from "@/src/App";
-import { AppText } from "@/src/features/components/AppText";
-import { Button } from "@/src/features/components/Button";
-import { Card } from "@/src/features/components/Card";
 import { type ReactElement, use } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import type { DevEnvironment } from "@/dev/createDevEnvironment";
+import { App } from "@/src/App";
+import { AppText } from "@/src/features/components/AppText";
+import { Button } from "@/src/features/components/Button";
+import { Card } from "@/src/features/components/Card";
 
 /** The app, under the dialog that stands in for system alerts and the system's health settings. */
 export function DevApp({ environment }: { environment: Promise<DevEnvironment> }): ReactElement {

@@ -1,7 +1,3 @@
-import { createAppStorage } from "@/src/services/storage/storage.service";
-import { readRegion } from "@/src/services/system/region.bridge";
-import { createAppStores } from "@/src/store/appStores";
-import type { AppDependencies } from "@/src/types/dependencies.types";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
@@ -10,6 +6,10 @@ import { createFakeHealthData } from "@/dev/fakes/healthData";
 import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
 import { createMemoryWidgetBridge } from "@/dev/fakes/memoryWidgetBridge";
 import { getScenario } from "@/dev/scenarios/scenarios";
+import { createAppStorage } from "@/src/services/storage/storage.service";
+import { readRegion } from "@/src/services/system/region.bridge";
+import { createAppStores } from "@/src/store/appStores";
+import type { AppDependencies } from "@/src/types/dependencies.types";
 
 export type DevEnvironment = { dependencies: AppDependencies; systemStore: FakeSystemStore };
 

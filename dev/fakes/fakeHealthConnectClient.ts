@@ -1,6 +1,3 @@
-import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
-import type { TimeInterval } from "@/src/types/time.types";
-import { sumValues } from "@/src/utils/collections/arrays";
 import type {
     Permission,
     ReadRecordsOptions,
@@ -14,6 +11,9 @@ import {
     listReadableRecordings,
     type Recording,
 } from "@/dev/fakes/healthData";
+import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
+import type { TimeInterval } from "@/src/types/time.types";
+import { sumValues } from "@/src/utils/collections/arrays";
 
 const DEFAULT_PAGE_SIZE = 1000;
 

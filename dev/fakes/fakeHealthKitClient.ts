@@ -1,3 +1,6 @@
+import type { SourceRevision, WorkoutQueryOptions } from "@kingstinct/react-native-healthkit";
+
+import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
 import type {
     HealthKitClient,
     HealthKitSample,
@@ -5,9 +8,6 @@ import type {
 } from "@/src/services/health/healthKit/healthKit.types";
 import type { Workout } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
-import type { SourceRevision, WorkoutQueryOptions } from "@kingstinct/react-native-healthkit";
-
-import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
 
 type QueryOptions = Pick<WorkoutQueryOptions, "limit" | "ascending"> & {
     filter?: { date?: { startDate?: Date; endDate?: Date } };

@@ -1,6 +1,5 @@
-import type { HealthSource, HeartRateSample } from "@/src/types/health.types";
-
 import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
+import type { HealthSource, HeartRateSample } from "@/src/types/health.types";
 
 export function createFakeHealthSource(data: FakeHealthData): HealthSource {
     return {

@@ -1,7 +1,7 @@
-import type { Confirmation, SystemActions } from "@/src/types/dependencies.types";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { FakeHealthData } from "@/dev/fakes/healthData";
+import type { Confirmation, SystemActions } from "@/src/types/dependencies.types";
 
 type FakeSystemState = {
     launchCount: number;

@@ -1,10 +1,10 @@
-import type { ZoneValues } from "@/src/types/zones.types";
-import { sumValues } from "@/src/utils/collections/arrays";
 import { startOfDay } from "date-fns/startOfDay";
 import { subWeeks } from "date-fns/subWeeks";
 
 import type { Recording } from "@/dev/fakes/healthData";
 import { SIMULATED_BOUNDS_BPM } from "@/dev/scenarios/simulatedRun";
+import type { ZoneValues } from "@/src/types/zones.types";
+import { sumValues } from "@/src/utils/collections/arrays";
 
 const ZONE_BPM = [125, 140, 155, 168, 180];
 

@@ -1,8 +1,8 @@
-import { mergeIntervals } from "@/src/utils/periods/intervals";
-import { normalizeZoneBounds } from "@/src/utils/zones/zoneBounds";
 import * as z from "zod";
 
 import type { Recording } from "@/dev/fakes/healthData";
+import { mergeIntervals } from "@/src/utils/periods/intervals";
+import { normalizeZoneBounds } from "@/src/utils/zones/zoneBounds";
 
 const recordSchema = z
     .object({

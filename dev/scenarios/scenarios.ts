@@ -1,9 +1,8 @@
-import type { HealthAccessStatus, HealthSource } from "@/src/types/health.types";
-
 import type { Recording } from "@/dev/fakes/healthData";
 import { generateEdgeCases } from "@/dev/scenarios/edgeCases";
 import { parseRecordings } from "@/dev/scenarios/recordingsFile";
 import { generateTraining } from "@/dev/scenarios/training";
+import type { HealthAccessStatus, HealthSource } from "@/src/types/health.types";
 
 type Scenario = {
     createRecordings(): Recording[];

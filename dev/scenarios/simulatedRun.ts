@@ -1,8 +1,7 @@
+import type { Recording } from "@/dev/fakes/healthData";
 import type { HeartRateSample } from "@/src/types/health.types";
 import type { ZoneBounds } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
-
-import type { Recording } from "@/dev/fakes/healthData";
 
 export const SIMULATED_BOUNDS_BPM: ZoneBounds = [null, 134, 148, 161, 174, null];
 
