@@ -1,4 +1,3 @@
-import { DARK_COLORS, LIGHT_COLORS } from "@/src/theme/colors";
 import { HOUR_MS, NOW_MS, parseTime } from "@/tests/support/builders";
 import { createDevice } from "@/tests/support/device";
 import { createWidgetHost } from "@/tests/support/widgetHost";
@@ -52,8 +51,8 @@ describe.each([
     });
 
     test.each([
-        ["light", LIGHT_COLORS.surface],
-        ["dark", DARK_COLORS.surface],
+        ["light", "#F9FAFB"],
+        ["dark", "#121214"],
     ])("has a %s background", async (colorScheme, expectedColor) => {
         await host.widgetBridge.publishSnapshot(SNAPSHOT);
         expect(host.renderWidget(widgetName, colorScheme).backgroundColor).toBe(expectedColor);

@@ -56,7 +56,7 @@ export function createWidgetHost() {
                 barWidths: nodes
                     .filter(({ type }) => type === "Capsule" || type === "RoundedRectangle")
                     .map((node) => findModifier(node, "frame").width),
-                backgroundColor: findModifier(nodes[0], "containerBackground").color,
+                backgroundColor: findModifier(nodes[0], "containerBackground").style.color,
                 url: findModifier(nodes[0], "widgetURL")?.url,
             };
         },
