@@ -1,29 +1,36 @@
 // Tests that need another time zone set it through tests/support/timeZoneEnvironment.js.
 process.env.TZ = "Europe/Berlin";
 
-const SHARED_OPTIONS = {
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-    roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"],
-};
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const CLOCK_SETUP = "<rootDir>/tests/support/setupClock.ts";
+const RENDERING_SETUP = "<rootDir>/tests/support/setupRendering.ts";
 
-// The platform presets replace `fetch`, so a test that needs a real socket runs without them.
-const NODE_TEST_PATTERN = "\\.node\\.test\\.ts$";
-
-function createPlatformProject(platform) {
-    return {
-        ...SHARED_OPTIONS,
-        preset: `jest-expo/${platform}`,
-        setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
-        testPathIgnorePatterns: [NODE_TEST_PATTERN],
-    };
-}
+const PLATFORM_DIRECTORIES = ["<rootDir>/tests/acceptance", "<rootDir>/src/widgets"];
+const UI_DIRECTORIES = [...PLATFORM_DIRECTORIES, "<rootDir>/src/features", "<rootDir>/src/hooks"];
 
 module.exports = {
     projects: [
-        createPlatformProject("ios"),
-        createPlatformProject("android"),
-        { ...SHARED_OPTIONS, displayName: "Node", testRegex: NODE_TEST_PATTERN },
+        {
+            displayName: "Logic",
+            roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"],
+            testPathIgnorePatterns: UI_DIRECTORIES,
+            setupFilesAfterEnv: [CLOCK_SETUP],
+            moduleNameMapper,
+        },
+        {
+            preset: "jest-expo/ios",
+            roots: UI_DIRECTORIES,
+            setupFilesAfterEnv: [CLOCK_SETUP, RENDERING_SETUP],
+            moduleNameMapper,
+        },
+        {
+            preset: "jest-expo/android",
+            roots: PLATFORM_DIRECTORIES,
+            setupFilesAfterEnv: [CLOCK_SETUP, RENDERING_SETUP],
+            moduleNameMapper,
+        },
     ],
+    maxWorkers: "100%",
     // The first render in a worker includes the transformation of lazily loaded modules.
     testTimeout: 60_000,
 };

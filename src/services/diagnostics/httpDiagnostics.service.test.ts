@@ -11,6 +11,7 @@ let url;
 let fetchSpy;
 
 beforeEach(async () => {
+    jest.useRealTimers();
     fetchSpy = jest.spyOn(globalThis, "fetch");
     server = createServer().listen(0, "127.0.0.1");
     await once(server, "listening");

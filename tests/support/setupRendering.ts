@@ -1,8 +1,5 @@
-import { NOW_MS } from "@/tests/support/builders";
-
-beforeEach(() => {
-    jest.useFakeTimers({ now: NOW_MS, doNotFake: ["nextTick", "queueMicrotask"] });
-});
+// React captures a stack for every element, which is slow at Jest's default of 100 frames.
+Error.stackTraceLimit = 10;
 
 jest.mock(
     "react-native-safe-area-context",
