@@ -32,7 +32,7 @@ describe("the Android project", () => {
     test("converts the rationale intent before React Native reads it", () => {
         const activity = readText("android/app/src/main/java/app/mostlyeasy/MainActivity.kt");
         assert.deepEqual(
-            listCaptures(activity, /convertRationaleIntent\(intent\)\s+super\.(\w+)/g),
+            listCaptures(activity, /convertRationaleIntent\(intent\)[^{}]+super\.(\w+)/g),
             ["onCreate", "onNewIntent"],
         );
     });
