@@ -20,6 +20,7 @@ export function MonthGridSection({ weeks }: { weeks: GridDay[][] }): ReactElemen
                         align="center"
                         numberOfLines={1}
                         adjustsFontSizeToFit
+                        maxFontSizeMultiplier={1.4}
                         style={styles.column}
                     >
                         {formatDate(day.startMs, "weekday")}

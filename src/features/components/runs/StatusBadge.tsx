@@ -10,7 +10,8 @@ export function StatusBadge({ status }: { status: DayStatus }): ReactElement {
     return (
         <View style={styles.badge}>
             <AppText variant="captionStrong">{STATUS_LABELS[status]}</AppText>
-            <StatusTile status={status} />
+            {/* Without a day number inside, the outlined tile resembles a checkbox. */}
+            {status !== "noZoneData" && <StatusTile status={status} />}
         </View>
     );
 }

@@ -26,17 +26,19 @@ export function RunZonesSection({ run, boundsBpm }: Props): ReactElement {
                         <AppText variant="caption" color="secondaryText" style={styles.range}>
                             {formatZoneRange(zoneIndex, boundsBpm)}
                         </AppText>
-                        <AppText variant="label">
-                            {formatMinutes(run.zoneSec[zoneIndex])} min
-                        </AppText>
-                        <AppText
-                            variant="caption"
-                            color="secondaryText"
-                            align="right"
-                            style={styles.share}
-                        >
-                            {formatDecimalPct(zonePct[zoneIndex])}
-                        </AppText>
+                        <View style={styles.values}>
+                            <AppText variant="label">
+                                {formatMinutes(run.zoneSec[zoneIndex])} min
+                            </AppText>
+                            <AppText
+                                variant="caption"
+                                color="secondaryText"
+                                align="right"
+                                style={styles.share}
+                            >
+                                {formatDecimalPct(zonePct[zoneIndex])}
+                            </AppText>
+                        </View>
                     </View>
                     <ProgressBar valuePct={zonePct[zoneIndex]} color={ZONE_COLORS[zoneIndex]} />
                 </View>
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     zone: { gap: 4 },
     labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
     range: { flexGrow: 1 },
+    values: { flexDirection: "row", alignItems: "baseline", gap: 6 },
     share: { minWidth: 42, fontVariant: ["tabular-nums"] },
 });

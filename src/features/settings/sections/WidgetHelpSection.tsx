@@ -13,7 +13,7 @@ export function WidgetHelpSection(): ReactElement {
                 widget counts days run this month. The medium one shows this week’s pyramid.
             </AppText>
             <AppText variant="caption" color="secondaryText">
-                Widgets update when you open the app, and ask you to after two days.
+                Open the app at least every two days to keep them up to date.
             </AppText>
         </Card>
     );
