@@ -13,7 +13,7 @@ export function WidgetHelpSection(): ReactElement {
                 widget counts days run this month. The medium one shows this week’s pyramid.
             </AppText>
             <AppText variant="caption" color="secondaryText">
-                Open the app at least every two days to keep them up to date.
+                Open the app every two days to keep them current.
             </AppText>
         </Card>
     );
