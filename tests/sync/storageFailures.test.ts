@@ -75,3 +75,9 @@ describe.each([
         expect(device.storedValues).toEqual(valuesBefore);
     });
 });
+
+test("an invalid widget snapshot loads as missing", async () => {
+    const { device } = await importRecordings([]);
+    device.storedValues.set("mostly-easy:widget-snapshot", '{"monthDaysRun":5}');
+    expect(await device.storage.loadWidgetSnapshot()).toBeNull();
+});
