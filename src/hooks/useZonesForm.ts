@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useRunLog } from "@/src/hooks/useRunLog";
+import type { RunLog } from "@/src/types/runs.types";
 import type { ZoneThresholds } from "@/src/types/zones.types";
 import { findLatestEntry } from "@/src/utils/runs/runQueries";
 import { getZoneThresholds } from "@/src/utils/zones/zoneBounds";
@@ -22,16 +23,15 @@ type ZonesForm = {
     submitForm(): ZoneThresholds | null;
 };
 
+function findRecordedThresholds(log: RunLog): ZoneThresholds | null {
+    const entry = findLatestEntry(log, ({ run }) => run.zoneBoundsSource === "workout");
+    return entry?.run.zoneBoundsBpm ? getZoneThresholds(entry.run.zoneBoundsBpm) : null;
+}
+
 /** Starts from `savedThresholds`, or else from the newest run with recorded bounds. */
 export function useZonesForm(savedThresholds: ZoneThresholds | null): ZonesForm {
-    const recordedEntry = findLatestEntry(
-        useRunLog(),
-        ({ run }) => run.zoneBoundsSource === "workout",
-    );
-    const recordedBounds = recordedEntry?.run.zoneBoundsBpm;
-    const [initialThresholds] = useState(
-        savedThresholds ?? (recordedBounds && getZoneThresholds(recordedBounds)),
-    );
+    const log = useRunLog();
+    const [initialThresholds] = useState(() => savedThresholds ?? findRecordedThresholds(log));
     const initialTexts = initialThresholds?.map(String) ?? ["", "", "", ""];
 
     const [maxText, setMaxText] = useState("");
