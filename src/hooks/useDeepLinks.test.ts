@@ -20,10 +20,13 @@ test("a widget's link opens Balance on the current week from any screen", async 
     expect(screen.getByText("Zone breakdown")).toBeVisible();
 });
 
-test("a widget's link does not skip onboarding", async () => {
+test("a widget's link is ignored during onboarding", async () => {
+    // React Navigation logs an error for a route that is not mounted.
+    const errorSpy = jest.spyOn(console, "error");
     await renderApp(createDevice());
     await openUrl("mostlyeasy://balance");
     expect(screen.getByText("Connect health data")).toBeVisible();
+    expect(errorSpy).not.toHaveBeenCalled();
 });
 
 test("the privacy link opens the note on a cold start before onboarding", async () => {
