@@ -23,15 +23,15 @@ type ZonesForm = {
     submitForm(): ZoneThresholds | null;
 };
 
-function findRecordedThresholds(log: RunLog): ZoneThresholds | null {
-    const entry = findLatestEntry(log, ({ run }) => run.zoneBoundsSource === "workout");
+function findRecordedThresholds(runLog: RunLog): ZoneThresholds | null {
+    const entry = findLatestEntry(runLog, ({ run }) => run.zoneBoundsSource === "workout");
     return entry?.run.zoneBoundsBpm ? getZoneThresholds(entry.run.zoneBoundsBpm) : null;
 }
 
 /** Starts from `savedThresholds`, or else from the newest run with recorded bounds. */
 export function useZonesForm(savedThresholds: ZoneThresholds | null): ZonesForm {
-    const log = useRunLog();
-    const [initialThresholds] = useState(() => savedThresholds ?? findRecordedThresholds(log));
+    const runLog = useRunLog();
+    const [initialThresholds] = useState(() => savedThresholds ?? findRecordedThresholds(runLog));
     const initialTexts = initialThresholds?.map(String) ?? ["", "", "", ""];
 
     const [maxText, setMaxText] = useState("");

@@ -57,10 +57,10 @@ export const ZONE_COLORS: readonly Color[] = [
     "#E11D48",
 ];
 
-export const LOW_INTENSITY_COLOR: Color = "#14B8A6";
+export const EASY_COLOR: Color = "#14B8A6";
 
 export const CHARACTER_COLORS: Record<RunCharacter, FillColors> = {
-    easy: { fill: LOW_INTENSITY_COLOR, text: "#111827" },
+    easy: { fill: EASY_COLOR, text: "#111827" },
     mixed: { fill: "#7C3AED", text: "#FFFFFF" },
     moderate: { fill: "#EAB308", text: "#111827" },
     hard: { fill: "#E11D48", text: "#FFFFFF" },

@@ -86,7 +86,7 @@ export function buildAnnotation({ id, startMs, endMs }, overrides) {
     return { runId: id, startMs, endMs, note: "", excluded: false, updatedAtMs: 1, ...overrides };
 }
 
-export function buildLog(runs, annotations = []) {
+export function buildTestRunLog(runs, annotations = []) {
     return buildRunLog(
         [...runs].sort((first, second) => first.startMs - second.startMs),
         new Map(annotations.map((annotation) => [annotation.runId, annotation])),

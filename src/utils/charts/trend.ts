@@ -7,15 +7,15 @@ import { getVerdict } from "@/src/utils/zones/verdict";
 
 const TREND_LENGTH = 12;
 
-/** `lowPct` is `null` for a period with too little data. */
-export type TrendPoint = { period: Period; lowPct: number | null };
+/** `easyPct` is `null` for a period with too little data. */
+export type TrendBucket = { period: Period; easyPct: number | null };
 
-export function buildTrend(log: RunLog, lastPeriod: Period): TrendPoint[] {
+export function buildTrend(runLog: RunLog, lastPeriod: Period): TrendBucket[] {
     return listPeriods(shiftPeriod(lastPeriod, 1 - TREND_LENGTH), lastPeriod.endMs).map(
         (period) => {
-            const { zoneSec } = summarizePeriod(log, period);
+            const { zoneSec } = summarizePeriod(runLog, period);
             const hasEnoughData = getVerdict(zoneSec) !== "tooLittleData";
-            return { period, lowPct: hasEnoughData ? getDisplayedLowPct(zoneSec) : null };
+            return { period, easyPct: hasEnoughData ? getDisplayedLowPct(zoneSec) : null };
         },
     );
 }

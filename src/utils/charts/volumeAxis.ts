@@ -11,9 +11,9 @@ const STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 export type VolumeAxis = { maxMinutes: number; ticksMinutes: number[] };
 
 /** Scales to `visiblePeriods` only, so that one very long run elsewhere flattens no bar. */
-export function buildVolumeAxis(log: RunLog, visiblePeriods: Period[]): VolumeAxis {
+export function buildVolumeAxis(runLog: RunLog, visiblePeriods: Period[]): VolumeAxis {
     const totalsMinutes = visiblePeriods.map(
-        (period) => sumValues(summarizePeriod(log, period).zoneSec) / 60,
+        (period) => sumValues(summarizePeriod(runLog, period).zoneSec) / 60,
     );
     const minStep = Math.max(MIN_STEP_MINUTES, Math.max(...totalsMinutes) / INTERVAL_COUNT);
     const magnitude = 10 ** Math.floor(Math.log10(minStep));

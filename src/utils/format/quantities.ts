@@ -13,13 +13,13 @@ export function formatCount(count: number, noun: string): string {
 }
 
 /** A positive value never reads as 0. */
-function formatRounded(value: number): string {
+function formatNonZeroInteger(value: number): string {
     return value > 0 && value < 0.5 ? "<1" : formatInteger(value);
 }
 
 /** "119", "<1" */
 export function formatMinutes(durationSec: number): string {
-    return formatRounded(durationSec / 60);
+    return formatNonZeroInteger(durationSec / 60);
 }
 
 /** "119 minutes", for screen readers. */
@@ -42,7 +42,7 @@ export function formatDistance(distanceM: number, unit: DistanceUnit): string {
 
 /** "44%", "<1%" */
 export function formatWholePct(valuePct: number): string {
-    return `${formatRounded(valuePct)}%`;
+    return `${formatNonZeroInteger(valuePct)}%`;
 }
 
 /** "44.3%" */

@@ -2,13 +2,13 @@ import type { Granularity } from "@/src/types/time.types";
 import type { ZoneValues } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatZoneName } from "@/src/utils/format/labels";
-import { LOW_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 import { getDisplayedLowPct } from "@/src/utils/zones/lowIntensity";
 import {
     findInvertedZone,
     getVerdict,
-    MAX_HIGH_PCT,
-    MAX_MIDDLE_PCT,
+    MAX_HARD_PCT,
+    MAX_ZONE_3_PCT,
     MIN_VERDICT_MINUTES,
 } from "@/src/utils/zones/verdict";
 import { getIntensityShares } from "@/src/utils/zones/zoneValues";
@@ -21,8 +21,8 @@ function formatExcessPct(sharePct: number, limitPct: number): string {
 
 export function formatVerdictReason(zoneSec: ZoneValues, granularity: Granularity): string {
     const verdict = getVerdict(zoneSec);
-    const { middlePct, highPct } = getIntensityShares(zoneSec);
-    const lowPct = getDisplayedLowPct(zoneSec);
+    const { zone3Pct, hardPct } = getIntensityShares(zoneSec);
+    const easyPct = getDisplayedLowPct(zoneSec);
     const invertedZone = findInvertedZone(zoneSec);
 
     if (verdict === "tooLittleData") {
@@ -30,21 +30,21 @@ export function formatVerdictReason(zoneSec: ZoneValues, granularity: Granularit
         return `${minutes} of the ${MIN_VERDICT_MINUTES} minutes needed to judge a shape.`;
     }
     if (verdict === "topHeavy") {
-        const share = formatExcessPct(highPct, MAX_HIGH_PCT);
-        return `Zones 4 and 5 took ${share} of your time. A balanced ${granularity} keeps them to ${MAX_HIGH_PCT}% or less.`;
+        const share = formatExcessPct(hardPct, MAX_HARD_PCT);
+        return `Zones 4 and 5 took ${share} of your time. A balanced ${granularity} keeps them to ${MAX_HARD_PCT}% or less.`;
     }
     if (verdict === "middleHeavy") {
-        const share = formatExcessPct(middlePct, MAX_MIDDLE_PCT);
-        return `Zone 3 took ${share} of your time. A balanced ${granularity} keeps it to ${MAX_MIDDLE_PCT}% or less.`;
+        const share = formatExcessPct(zone3Pct, MAX_ZONE_3_PCT);
+        return `Zone 3 took ${share} of your time. A balanced ${granularity} keeps it to ${MAX_ZONE_3_PCT}% or less.`;
     }
     if (verdict === "unbalanced" && invertedZone !== null) {
         const cause = `${formatZoneName(invertedZone)} is wider than ${formatZoneName(invertedZone - 1)}, so the shape is not a pyramid.`;
-        return invertedZone === 1 && lowPct >= LOW_TARGET_PCT
+        return invertedZone === 1 && easyPct >= EASY_TARGET_PCT
             ? `Your easy share is on target. ${cause}`
             : cause;
     }
-    if (lowPct < LOW_TARGET_PCT)
-        return `The shape fits, but only ${lowPct}% of your time was easy.`;
+    if (easyPct < EASY_TARGET_PCT)
+        return `The shape fits, but only ${easyPct}% of your time was easy.`;
     return verdict === "pyramidal"
         ? "Each zone is at least as wide as the one above it."
         : "Mostly easy, with more time in Zones 4 and 5 than in Zone 3.";

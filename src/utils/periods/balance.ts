@@ -1,12 +1,12 @@
 import type { PeriodSummary, Run } from "@/src/types/runs.types";
 import type { Period } from "@/src/types/time.types";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime, getPeriod } from "@/src/utils/periods/periods";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
-import type { Timeline } from "@/src/utils/periods/timeline";
 import { findLatestEntry, isCounted, listEntries } from "@/src/utils/runs/runQueries";
 import { needsFallbackZones } from "@/src/utils/runs/runZones";
 import { selectZone3Sources } from "@/src/utils/runs/zone3Sources";
-import { exceedsMiddleLimit } from "@/src/utils/zones/verdict";
+import { exceedsZone3Limit } from "@/src/utils/zones/verdict";
 
 type Balance = {
     summary: PeriodSummary;
@@ -18,24 +18,27 @@ type Balance = {
     latestPeriodWithData: Period | null;
 };
 
-export function buildBalance({ log, todayMs, weekStart }: Timeline, period: Period): Balance {
-    const entries = listEntries(log, period);
+export function buildBalance(
+    { runLog, todayMs, weekStart }: PeriodContext,
+    period: Period,
+): Balance {
+    const entries = listEntries(runLog, period);
     const countedRuns = entries.filter(isCounted).map((entry) => entry.run);
-    const summary = summarizePeriod(log, period);
-    const currentWeek = summarizePeriod(log, getPeriod(todayMs, "week", weekStart));
+    const summary = summarizePeriod(runLog, period);
+    const currentWeek = summarizePeriod(runLog, getPeriod(todayMs, "week", weekStart));
 
     const currentEndMs = getPeriod(todayMs, period.granularity, weekStart).endMs;
     const latestEntry = findLatestEntry(
-        log,
+        runLog,
         (entry) => isCounted(entry) && entry.run.startMs < currentEndMs,
     );
-    const entriesMissingZones = (latestEntry ? entries : log).filter(
+    const entriesMissingZones = (latestEntry ? entries : runLog).filter(
         ({ run, excluded }) => !excluded && needsFallbackZones(run),
     );
 
     return {
         summary,
-        hasDriftWarning: containsTime(period, todayMs) && exceedsMiddleLimit(currentWeek.zoneSec),
+        hasDriftWarning: containsTime(period, todayMs) && exceedsZone3Limit(currentWeek.zoneSec),
         zone3Sources: selectZone3Sources(countedRuns, summary.zoneSec),
         missingZonesCount: entriesMissingZones.length,
         latestPeriodWithData:

@@ -2,15 +2,15 @@ import { buildMonthGrid } from "@/src/utils/periods/monthGrid";
 import { getPeriod } from "@/src/utils/periods/periods";
 import {
     buildAnnotation,
-    buildLog,
+    buildTestRunLog,
     buildRun,
     buildRunWithoutZones,
     parseTime,
 } from "@/tests/support/builders";
 
-function buildGrid(date, weekStart, log = []) {
+function buildGrid(date, weekStart, runLog = []) {
     const todayMs = parseTime(date);
-    return buildMonthGrid({ log, todayMs, weekStart }, getPeriod(todayMs, "month", weekStart));
+    return buildMonthGrid({ runLog, todayMs, weekStart }, getPeriod(todayMs, "month", weekStart));
 }
 
 function listDayNumbers(week) {
@@ -48,7 +48,7 @@ describe("the status of a day", () => {
         ["excluded", [hardRun], [hardRun]],
     ])("is %s where no run of higher precedence exists", (expected, runs, excludedRuns) => {
         const annotations = excludedRuns.map((run) => buildAnnotation(run, { excluded: true }));
-        const days = buildGrid("2027-01-14", "mon", buildLog(runs, annotations)).flat();
+        const days = buildGrid("2027-01-14", "mon", buildTestRunLog(runs, annotations)).flat();
         expect(days.find(({ isToday }) => isToday).status).toBe(expected);
     });
 });

@@ -1,8 +1,8 @@
 import type { DayStatus } from "@/src/types/runs.types";
 import type { Period } from "@/src/types/time.types";
 import { splitIntoChunks } from "@/src/utils/collections/arrays";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime, getPeriod, listPeriods } from "@/src/utils/periods/periods";
-import type { Timeline } from "@/src/utils/periods/timeline";
 import { getDayStatus } from "@/src/utils/runs/dayStatus";
 import { listEntries } from "@/src/utils/runs/runQueries";
 
@@ -15,12 +15,15 @@ export type GridDay = {
 };
 
 /** Returns the whole weeks that cover `month`. */
-export function buildMonthGrid({ log, todayMs, weekStart }: Timeline, month: Period): GridDay[][] {
+export function buildMonthGrid(
+    { runLog, todayMs, weekStart }: PeriodContext,
+    month: Period,
+): GridDay[][] {
     const { startMs } = getPeriod(month.startMs, "week", weekStart);
     const { endMs } = getPeriod(month.endMs - 1, "week", weekStart);
     const days = listPeriods(getPeriod(startMs, "day", weekStart), endMs).map((day) => ({
         day,
-        status: getDayStatus(listEntries(log, day)),
+        status: getDayStatus(listEntries(runLog, day)),
         isInMonth: containsTime(month, day.startMs),
         isToday: containsTime(day, todayMs),
         isFuture: day.startMs > todayMs,

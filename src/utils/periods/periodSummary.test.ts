@@ -6,7 +6,7 @@ import { countDaysRun, summarizePeriod } from "@/src/utils/periods/periodSummary
 import { mapZones } from "@/src/utils/zones/zoneValues";
 import {
     buildAnnotation,
-    buildLog,
+    buildTestRunLog,
     buildRun,
     buildRunWithoutZones,
     HOUR_MS,
@@ -17,7 +17,7 @@ import {
 const WEEK = getPeriod(NOW_MS, "week", "mon");
 
 const excludedRun = buildRun("2027-01-12T08:00");
-const mixedLog = buildLog(
+const mixedRunLog = buildTestRunLog(
     [
         buildRun("2027-01-11T08:00", [10, 5, 0, 0, 0]),
         buildRun("2027-01-11T18:00", [10, 0, 3, 2, 1]),
@@ -28,7 +28,7 @@ const mixedLog = buildLog(
 );
 
 test("sums counted runs and counts the others separately", () => {
-    expect(summarizePeriod(mixedLog, WEEK)).toEqual({
+    expect(summarizePeriod(mixedRunLog, WEEK)).toEqual({
         zoneSec: [1200, 300, 180, 120, 60],
         runCount: 2,
         durationSec: 1860,
@@ -38,7 +38,7 @@ test("sums counted runs and counts the others separately", () => {
 });
 
 test("days run include a day without zone data but not an excluded day", () => {
-    expect(countDaysRun(mixedLog, WEEK)).toBe(2);
+    expect(countDaysRun(mixedRunLog, WEEK)).toBe(2);
 });
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
     ["2027-01-17T23:59", 1],
     ["2027-01-18T00:00", 0],
 ])("a run that starts at %s adds %i to the week of 11 January", (start, expected) => {
-    expect(summarizePeriod(buildLog([buildRun(start)]), WEEK).runCount).toBe(expected);
+    expect(summarizePeriod(buildTestRunLog([buildRun(start)]), WEEK).runCount).toBe(expected);
 });
 
 test.each(["week", "month", "year"])("days sum to their %s", (granularity) => {
@@ -60,12 +60,12 @@ test.each(["week", "month", "year"])("days sum to their %s", (granularity) => {
         .map(([hours, minutes]) => buildRun(period.startMs + hours * HOUR_MS, minutes));
 
     const property = fc.property(fc.array(run), (runs) => {
-        const log = buildLog(runs);
-        const dailyZoneSec = days.map((day) => summarizePeriod(log, day).zoneSec);
+        const runLog = buildTestRunLog(runs);
+        const dailyZoneSec = days.map((day) => summarizePeriod(runLog, day).zoneSec);
         const summed = mapZones((index) =>
             sumValues(dailyZoneSec.map((zoneSec) => zoneSec[index])),
         );
-        expect(summed).toEqual(summarizePeriod(log, period).zoneSec);
+        expect(summed).toEqual(summarizePeriod(runLog, period).zoneSec);
     });
     fc.assert(property, { seed: 3 });
 });

@@ -4,7 +4,7 @@ import type { PeriodSummary, RunLog } from "@/src/types/runs.types";
 import type { TimeInterval } from "@/src/types/time.types";
 import { isCounted, listEntries } from "@/src/utils/runs/runQueries";
 
-export function summarizePeriod(log: RunLog, period: TimeInterval): PeriodSummary {
+export function summarizePeriod(runLog: RunLog, period: TimeInterval): PeriodSummary {
     const summary: PeriodSummary = {
         zoneSec: [0, 0, 0, 0, 0],
         runCount: 0,
@@ -12,7 +12,7 @@ export function summarizePeriod(log: RunLog, period: TimeInterval): PeriodSummar
         excludedCount: 0,
         noZoneDataCount: 0,
     };
-    for (const entry of listEntries(log, period)) {
+    for (const entry of listEntries(runLog, period)) {
         if (isCounted(entry)) {
             const { zoneSec, durationSec } = entry.run;
             summary.runCount++;
@@ -30,7 +30,7 @@ export function summarizePeriod(log: RunLog, period: TimeInterval): PeriodSummar
 }
 
 /** Counts days with a non-excluded run, with or without zone data. */
-export function countDaysRun(log: RunLog, period: TimeInterval): number {
-    const entries = listEntries(log, period).filter((entry) => !entry.excluded);
+export function countDaysRun(runLog: RunLog, period: TimeInterval): number {
+    const entries = listEntries(runLog, period).filter((entry) => !entry.excluded);
     return new Set(entries.map(({ run }) => startOfDay(run.startMs).getTime())).size;
 }

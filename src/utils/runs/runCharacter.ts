@@ -5,13 +5,13 @@ import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 /** Ascending by intensity. */
 export const RUN_CHARACTERS: readonly RunCharacter[] = ["easy", "mixed", "moderate", "hard"];
 
-export const MIN_HARD_HIGH_PCT = 15;
-export const MIN_MODERATE_MIDDLE_PCT = 25;
-export const MIN_EASY_LOW_PCT = 90;
+export const HARD_RUN_MIN_PCT = 15;
+export const MODERATE_RUN_MIN_PCT = 25;
+export const EASY_RUN_MIN_PCT = 90;
 
 export function getRunCharacter(zoneSec: ZoneValues): RunCharacter {
-    const { lowPct, middlePct, highPct } = getIntensityShares(zoneSec);
-    if (highPct >= MIN_HARD_HIGH_PCT) return "hard";
-    if (middlePct >= MIN_MODERATE_MIDDLE_PCT) return "moderate";
-    return lowPct >= MIN_EASY_LOW_PCT ? "easy" : "mixed";
+    const { easyPct, zone3Pct, hardPct } = getIntensityShares(zoneSec);
+    if (hardPct >= HARD_RUN_MIN_PCT) return "hard";
+    if (zone3Pct >= MODERATE_RUN_MIN_PCT) return "moderate";
+    return easyPct >= EASY_RUN_MIN_PCT ? "easy" : "mixed";
 }

@@ -1,6 +1,6 @@
 import {
     buildAnnotation,
-    buildLog,
+    buildTestRunLog,
     buildRun,
     buildRunWithoutZones,
 } from "@/tests/support/builders";
@@ -10,7 +10,7 @@ function buildRunAt(id, time, minutes, overrides = {}) {
 }
 
 function listIds(runs, annotations) {
-    return buildLog(runs, annotations).map((entry) => entry.run.id);
+    return buildTestRunLog(runs, annotations).map((entry) => entry.run.id);
 }
 
 describe("duplicates", () => {
@@ -64,7 +64,9 @@ describe("duplicates", () => {
     test("excluding an all-day recording restores the run inside it", () => {
         const allDay = buildRunAt("all-day", "07:00", 600);
         const exclusion = buildAnnotation(allDay, { excluded: true });
-        expect(buildLog([allDay, buildRunAt("real", "08:00", 45)], [exclusion])).toMatchObject([
+        expect(
+            buildTestRunLog([allDay, buildRunAt("real", "08:00", 45)], [exclusion]),
+        ).toMatchObject([
             { run: { id: "all-day" }, excluded: true },
             { run: { id: "real" }, excluded: false },
         ]);
@@ -94,14 +96,16 @@ describe("annotations", () => {
     ])(
         "a run at %s for %i min inherits %j from a run at 08:00 for 60 min",
         (time, minutes, expected) => {
-            expect(buildLog([buildRunAt("new", time, minutes)], [annotation])[0].note).toBe(
+            expect(buildTestRunLog([buildRunAt("new", time, minutes)], [annotation])[0].note).toBe(
                 expected,
             );
         },
     );
 
     test("a run keeps its annotation when its times change", () => {
-        expect(buildLog([buildRunAt("old", "18:00", 60)], [annotation])[0].note).toBe("Windy");
+        expect(buildTestRunLog([buildRunAt("old", "18:00", 60)], [annotation])[0].note).toBe(
+            "Windy",
+        );
     });
 
     test("a newer annotation on a deleted copy replaces the run's own", () => {
@@ -109,7 +113,7 @@ describe("annotations", () => {
             note: "Edited",
             updatedAtMs: 2,
         });
-        expect(buildLog([buildRunAt("old", "08:00", 60)], [newer, annotation])[0].note).toBe(
+        expect(buildTestRunLog([buildRunAt("old", "08:00", 60)], [newer, annotation])[0].note).toBe(
             "Edited",
         );
     });

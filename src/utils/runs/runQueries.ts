@@ -2,28 +2,31 @@ import type { RunEntry, RunLog } from "@/src/types/runs.types";
 import type { TimeInterval } from "@/src/types/time.types";
 
 /** Binary search for the index of the first entry that starts at or after `timeMs`. */
-function findStartIndex(log: RunLog, timeMs: number): number {
+function findStartIndex(runLog: RunLog, timeMs: number): number {
     let lowIndex = 0;
-    let highIndex = log.length;
+    let highIndex = runLog.length;
     while (lowIndex < highIndex) {
         const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-        if (log[middleIndex].run.startMs < timeMs) lowIndex = middleIndex + 1;
+        if (runLog[middleIndex].run.startMs < timeMs) lowIndex = middleIndex + 1;
         else highIndex = middleIndex;
     }
     return lowIndex;
 }
 
 /** Returns the entries whose run starts inside `interval`. */
-export function listEntries(log: RunLog, interval: TimeInterval): RunEntry[] {
-    return log.slice(findStartIndex(log, interval.startMs), findStartIndex(log, interval.endMs));
+export function listEntries(runLog: RunLog, interval: TimeInterval): RunEntry[] {
+    return runLog.slice(
+        findStartIndex(runLog, interval.startMs),
+        findStartIndex(runLog, interval.endMs),
+    );
 }
 
 export function findLatestEntry(
-    log: RunLog,
-    matches: (entry: RunEntry) => boolean,
+    runLog: RunLog,
+    predicate: (entry: RunEntry) => boolean,
 ): RunEntry | null {
-    for (let index = log.length - 1; index >= 0; index--) {
-        if (matches(log[index])) return log[index];
+    for (let index = runLog.length - 1; index >= 0; index--) {
+        if (predicate(runLog[index])) return runLog[index];
     }
     return null;
 }

@@ -1,6 +1,6 @@
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 import { selectZone3Sources } from "@/src/utils/runs/zone3Sources";
-import { buildLog, buildRun, DAY_MS } from "@/tests/support/builders";
+import { buildTestRunLog, buildRun, DAY_MS } from "@/tests/support/builders";
 
 const DRIFTED = [3, 38, 9, 0, 0];
 const EASY = [20, 30, 0, 0, 0];
@@ -10,7 +10,7 @@ function selectSourceMinutes(zoneMinutesByRun) {
     const runs = zoneMinutesByRun.map((zoneMinutes, index) =>
         buildRun(index * DAY_MS, zoneMinutes),
     );
-    const { zoneSec } = summarizePeriod(buildLog(runs), { startMs: 0, endMs: Infinity });
+    const { zoneSec } = summarizePeriod(buildTestRunLog(runs), { startMs: 0, endMs: Infinity });
     return selectZone3Sources(runs, zoneSec).map((run) => run.zoneSec[2] / 60);
 }
 

@@ -9,15 +9,15 @@ import { getVerdict } from "@/src/utils/zones/verdict";
 import { getZonePct } from "@/src/utils/zones/zoneValues";
 
 export function buildWidgetSnapshot(
-    log: RunLog,
+    runLog: RunLog,
     { weekStart, targetModel }: Settings,
     nowMs: number,
 ): WidgetSnapshot {
     const month = getPeriod(nowMs, "month", weekStart);
     const week = getPeriod(nowMs, "week", weekStart);
-    const { zoneSec } = summarizePeriod(log, week);
+    const { zoneSec } = summarizePeriod(runLog, week);
     return {
-        monthDaysRun: countDaysRun(log, month),
+        monthDaysRun: countDaysRun(runLog, month),
         monthDays: getDaysInMonth(nowMs),
         monthEndMs: month.endMs,
         weekZonePct: getZonePct(zoneSec),

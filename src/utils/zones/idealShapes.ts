@@ -6,4 +6,4 @@ export const IDEAL_ZONE_PCT: Record<TargetModel, ZoneValues> = {
 };
 
 /** Minimum share of Zone 1 + Zone 2 in both target models. */
-export const LOW_TARGET_PCT = 80;
+export const EASY_TARGET_PCT = 80;

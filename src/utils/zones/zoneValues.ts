@@ -11,17 +11,17 @@ export function mapZones(getValue: (zoneIndex: ZoneIndex) => number): ZoneValues
 }
 
 /** Zone 1 + Zone 2. */
-export function getLowIntensity(values: ZoneValues): number {
+export function sumEasyZones(values: ZoneValues): number {
     return values[0] + values[1];
 }
 
 /** Zone 3. */
-export function getMiddleIntensity(values: ZoneValues): number {
+export function getZone3Value(values: ZoneValues): number {
     return values[2];
 }
 
 /** Zone 4 + Zone 5. */
-function getHighIntensity(values: ZoneValues): number {
+function sumHardZones(values: ZoneValues): number {
     return values[3] + values[4];
 }
 
@@ -38,12 +38,12 @@ export function getZonePct(zoneSec: ZoneValues): ZoneValues {
     return mapZones((zoneIndex) => getSharePct(zoneSec[zoneIndex], zoneSec));
 }
 
-type IntensityShares = { lowPct: number; middlePct: number; highPct: number };
+type IntensityShares = { easyPct: number; zone3Pct: number; hardPct: number };
 
 export function getIntensityShares(zoneSec: ZoneValues): IntensityShares {
     return {
-        lowPct: getSharePct(getLowIntensity(zoneSec), zoneSec),
-        middlePct: getSharePct(getMiddleIntensity(zoneSec), zoneSec),
-        highPct: getSharePct(getHighIntensity(zoneSec), zoneSec),
+        easyPct: getSharePct(sumEasyZones(zoneSec), zoneSec),
+        zone3Pct: getSharePct(getZone3Value(zoneSec), zoneSec),
+        hardPct: getSharePct(sumHardZones(zoneSec), zoneSec),
     };
 }

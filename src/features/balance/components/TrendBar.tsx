@@ -3,39 +3,39 @@ import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/src/features/components/Touchable";
 import { useDateFormatter } from "@/src/hooks/useSystem";
-import { LOW_INTENSITY_COLOR } from "@/src/theme/colors";
+import { EASY_COLOR } from "@/src/theme/colors";
 import { useColors } from "@/src/theme/useColors";
-import type { TrendPoint } from "@/src/utils/charts/trend";
+import type { TrendBucket } from "@/src/utils/charts/trend";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
-import { LOW_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 
 export const TREND_PLOT_HEIGHT = 68;
 
-type Props = { point: TrendPoint; isSelected: boolean; onPress(): void };
+type Props = { point: TrendBucket; isSelected: boolean; onPress(): void };
 
-export function TrendBar({ point: { period, lowPct }, isSelected, onPress }: Props): ReactElement {
+export function TrendBar({ point: { period, easyPct }, isSelected, onPress }: Props): ReactElement {
     const colors = useColors();
     const title = formatPeriodTitle(period, useDateFormatter());
-    const onTargetColor = isSelected ? LOW_INTENSITY_COLOR : `${LOW_INTENSITY_COLOR}8C`;
+    const onTargetColor = isSelected ? EASY_COLOR : `${EASY_COLOR}8C`;
     const underTargetColor = isSelected ? colors.secondaryText : colors.mutedFill;
 
     return (
         <Touchable
-            aria-label={`${title}, ${lowPct === null ? "too little data" : `${lowPct} percent low intensity`}`}
+            aria-label={`${title}, ${easyPct === null ? "too little data" : `${easyPct} percent low intensity`}`}
             aria-selected={isSelected}
-            disabled={lowPct === null}
+            disabled={easyPct === null}
             onPress={onPress}
             style={styles.slot}
         >
             <View style={styles.plot}>
-                {lowPct !== null && (
+                {easyPct !== null && (
                     <View
                         style={[
                             styles.bar,
                             {
-                                height: `${lowPct}%`,
+                                height: `${easyPct}%`,
                                 backgroundColor:
-                                    lowPct >= LOW_TARGET_PCT ? onTargetColor : underTargetColor,
+                                    easyPct >= EASY_TARGET_PCT ? onTargetColor : underTargetColor,
                             },
                         ]}
                     />

@@ -10,25 +10,25 @@ import { Banner } from "@/src/features/components/Banner";
 import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
 import { PyramidCard } from "@/src/features/components/zones/PyramidCard";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import { useSelectionStore, useSetting } from "@/src/hooks/useStores";
-import { useTimeline } from "@/src/hooks/useTimeline";
 import type { Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
 import { buildBalance } from "@/src/utils/periods/balance";
-import { getClampedPeriod } from "@/src/utils/periods/timeline";
+import { getClampedPeriod } from "@/src/utils/periods/periodContext";
 
 type Props = { onTrendPress(): void };
 
 export function BalanceContent({ onTrendPress }: Props): ReactElement {
     const navigation = useAppNavigation();
-    const timeline = useTimeline();
+    const periodContext = usePeriodContext();
     const targetModel = useSetting("targetModel");
     const selection = useSelectionStore((state) => state);
 
     const granularity = selection.granularity === "day" ? "week" : selection.granularity;
-    const period = getClampedPeriod(timeline, selection.anchorMs, granularity);
+    const period = getClampedPeriod(periodContext, selection.anchorMs, granularity);
     const { summary, hasDriftWarning, zone3Sources, missingZonesCount, latestPeriodWithData } =
-        buildBalance(timeline, period);
+        buildBalance(periodContext, period);
     const { zoneSec } = summary;
 
     function openZoneVolume(zoneIndex: ZoneIndex): void {
@@ -47,7 +47,7 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
     return (
         <>
             <PeriodPicker
-                timeline={timeline}
+                periodContext={periodContext}
                 period={period}
                 granularities={["week", "month", "year"]}
             />
@@ -86,7 +86,11 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
                     onSelectZone={openZoneVolume}
                 />
             )}
-            <TrendSection log={timeline.log} selectedPeriod={period} onSelect={selectTrendPeriod} />
+            <TrendSection
+                runLog={periodContext.runLog}
+                selectedPeriod={period}
+                onSelect={selectTrendPeriod}
+            />
         </>
     );
 }

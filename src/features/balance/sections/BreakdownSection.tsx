@@ -7,7 +7,7 @@ import type { TargetModel, ZoneIndex, ZoneValues } from "@/src/types/zones.types
 import { formatZoneName } from "@/src/utils/format/labels";
 import { IDEAL_ZONE_PCT } from "@/src/utils/zones/idealShapes";
 import { getDisplayedLowPct } from "@/src/utils/zones/lowIntensity";
-import { DESCENDING_ZONE_INDEXES, getLowIntensity, getZonePct } from "@/src/utils/zones/zoneValues";
+import { DESCENDING_ZONE_INDEXES, sumEasyZones, getZonePct } from "@/src/utils/zones/zoneValues";
 
 type Props = {
     zoneSec: ZoneValues;
@@ -35,9 +35,9 @@ export function BreakdownSection({ zoneSec, targetModel, onSelectZone }: Props):
                 ))}
                 <BreakdownRow
                     label={"Low (Z1\u00A0+\u00A0Z2)"}
-                    durationSec={getLowIntensity(zoneSec)}
+                    durationSec={sumEasyZones(zoneSec)}
                     sharePct={getDisplayedLowPct(zoneSec)}
-                    idealPct={getLowIntensity(idealPct)}
+                    idealPct={sumEasyZones(idealPct)}
                 />
             </View>
         </Card>

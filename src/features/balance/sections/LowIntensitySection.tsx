@@ -4,31 +4,31 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
 import { ProgressBar } from "@/src/features/components/ProgressBar";
-import { LOW_INTENSITY_COLOR } from "@/src/theme/colors";
+import { EASY_COLOR } from "@/src/theme/colors";
 import { useColors } from "@/src/theme/useColors";
 import type { ZoneValues } from "@/src/types/zones.types";
 import { formatDecimalPct, formatInteger } from "@/src/utils/format/quantities";
-import { LOW_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 import { getDisplayedLowPct, getLowGapMinutes } from "@/src/utils/zones/lowIntensity";
 
 export function LowIntensitySection({ zoneSec }: { zoneSec: ZoneValues }): ReactElement {
     const colors = useColors();
-    const lowPct = getDisplayedLowPct(zoneSec);
+    const easyPct = getDisplayedLowPct(zoneSec);
     const gapMinutes = getLowGapMinutes(zoneSec);
     return (
         <Card>
             <View
                 accessible
-                aria-label={`Low intensity, ${lowPct} percent, target ${LOW_TARGET_PCT} percent`}
+                aria-label={`Low intensity, ${easyPct} percent, target ${EASY_TARGET_PCT} percent`}
                 style={styles.figure}
             >
-                <AppText variant="figure">{formatDecimalPct(lowPct)}</AppText>
+                <AppText variant="figure">{formatDecimalPct(easyPct)}</AppText>
                 <AppText variant="caption" color="secondaryText">
                     low intensity (Z1 + Z2)
                 </AppText>
             </View>
             <View aria-hidden>
-                <ProgressBar valuePct={lowPct} color={LOW_INTENSITY_COLOR} />
+                <ProgressBar valuePct={easyPct} color={EASY_COLOR} />
                 <View style={[styles.targetMark, { backgroundColor: colors.text }]} />
                 <AppText
                     variant="caption"
@@ -36,13 +36,13 @@ export function LowIntensitySection({ zoneSec }: { zoneSec: ZoneValues }): React
                     align="center"
                     style={styles.targetLabel}
                 >
-                    {LOW_TARGET_PCT}% target
+                    {EASY_TARGET_PCT}% target
                 </AppText>
             </View>
             <AppText>
                 {gapMinutes > 0
-                    ? `Running ${formatInteger(gapMinutes)} of your harder minutes easy would have reached ${LOW_TARGET_PCT}%.`
-                    : `At or above the ${LOW_TARGET_PCT}% target.`}
+                    ? `Running ${formatInteger(gapMinutes)} of your harder minutes easy would have reached ${EASY_TARGET_PCT}%.`
+                    : `At or above the ${EASY_TARGET_PCT}% target.`}
             </AppText>
         </Card>
     );
@@ -53,10 +53,10 @@ const styles = StyleSheet.create({
     targetMark: {
         position: "absolute",
         top: -4,
-        left: `${LOW_TARGET_PCT}%`,
+        left: `${EASY_TARGET_PCT}%`,
         width: 2,
         height: 18,
         marginLeft: -1,
     },
-    targetLabel: { alignSelf: "flex-end", width: `${2 * (100 - LOW_TARGET_PCT)}%`, marginTop: 6 },
+    targetLabel: { alignSelf: "flex-end", width: `${2 * (100 - EASY_TARGET_PCT)}%`, marginTop: 6 },
 });

@@ -12,13 +12,13 @@ import type { Period } from "@/src/types/time.types";
 import { buildTrend } from "@/src/utils/charts/trend";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
 import { isSamePeriod } from "@/src/utils/periods/periods";
-import { LOW_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 
-const TARGET_LINE_TOP = TREND_PLOT_HEIGHT * (1 - LOW_TARGET_PCT / 100);
+const TARGET_LINE_TOP = TREND_PLOT_HEIGHT * (1 - EASY_TARGET_PCT / 100);
 
-type Props = { log: RunLog; selectedPeriod: Period; onSelect(period: Period): void };
+type Props = { runLog: RunLog; selectedPeriod: Period; onSelect(period: Period): void };
 
-export function TrendSection({ log, selectedPeriod, onSelect }: Props): ReactElement | null {
+export function TrendSection({ runLog, selectedPeriod, onSelect }: Props): ReactElement | null {
     const colors = useColors();
     const formatDate = useDateFormatter();
     // The trend ends at the selected period, unless that was selected by pressing one of its bars.
@@ -28,8 +28,8 @@ export function TrendSection({ log, selectedPeriod, onSelect }: Props): ReactEle
             ? lastPress.lastPeriod
             : selectedPeriod;
 
-    const points = buildTrend(log, lastPeriod);
-    if (points.every((point) => point.lowPct === null)) return null;
+    const points = buildTrend(runLog, lastPeriod);
+    if (points.every((point) => point.easyPct === null)) return null;
 
     function selectBar(period: Period): void {
         setLastPress({ period, lastPeriod });
@@ -79,7 +79,7 @@ export function TrendSection({ log, selectedPeriod, onSelect }: Props): ReactEle
                     maxFontSizeMultiplier={1.2}
                     style={styles.targetLabel}
                 >
-                    {LOW_TARGET_PCT}%
+                    {EASY_TARGET_PCT}%
                 </AppText>
             </View>
         </Card>

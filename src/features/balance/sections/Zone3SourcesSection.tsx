@@ -5,7 +5,7 @@ import { Card } from "@/src/features/components/Card";
 import { RunRow } from "@/src/features/components/runs/RunRow";
 import type { Run } from "@/src/types/runs.types";
 import { formatMinutes } from "@/src/utils/format/quantities";
-import { getMiddleIntensity } from "@/src/utils/zones/zoneValues";
+import { getZone3Value } from "@/src/utils/zones/zoneValues";
 
 export function Zone3SourcesSection({ runs }: { runs: Run[] }): ReactElement {
     return (
@@ -13,7 +13,7 @@ export function Zone3SourcesSection({ runs }: { runs: Run[] }): ReactElement {
             {runs.map((run) => (
                 <RunRow key={run.id} run={run}>
                     <AppText variant="label">
-                        {formatMinutes(getMiddleIntensity(run.zoneSec))} min in Z3
+                        {formatMinutes(getZone3Value(run.zoneSec))} min in Z3
                     </AppText>
                 </RunRow>
             ))}

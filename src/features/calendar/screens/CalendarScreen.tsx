@@ -7,20 +7,20 @@ import { PeriodStepper } from "@/src/features/components/periods/PeriodStepper";
 import { TabScreen } from "@/src/features/components/screen/TabScreen";
 import { RunDataBoundary } from "@/src/features/components/status/RunDataBoundary";
 import { useHorizontalSwipe } from "@/src/hooks/useHorizontalSwipe";
-import { useTimeline } from "@/src/hooks/useTimeline";
+import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import type { Period } from "@/src/types/time.types";
 import { buildMonthGrid } from "@/src/utils/periods/monthGrid";
+import { getClampedPeriod } from "@/src/utils/periods/periodContext";
 import { shiftPeriod } from "@/src/utils/periods/periods";
-import { getClampedPeriod } from "@/src/utils/periods/timeline";
 
 export function CalendarScreen(): ReactElement {
-    const timeline = useTimeline();
+    const periodContext = usePeriodContext();
     // `null` follows the current month.
     const [anchorMs, setAnchorMs] = useState<number | null>(null);
-    const month = getClampedPeriod(timeline, anchorMs ?? timeline.todayMs, "month");
+    const month = getClampedPeriod(periodContext, anchorMs ?? periodContext.todayMs, "month");
 
     function selectMonth({ startMs, endMs }: Period): void {
-        setAnchorMs(endMs > timeline.todayMs ? null : startMs);
+        setAnchorMs(endMs > periodContext.todayMs ? null : startMs);
     }
 
     const swipeHandlers = useHorizontalSwipe((direction) =>
@@ -30,9 +30,13 @@ export function CalendarScreen(): ReactElement {
     return (
         <TabScreen title="Calendar">
             <RunDataBoundary>
-                <PeriodStepper timeline={timeline} period={month} onSelect={selectMonth} />
+                <PeriodStepper
+                    periodContext={periodContext}
+                    period={month}
+                    onSelect={selectMonth}
+                />
                 <View testID="month-grid" {...swipeHandlers}>
-                    <MonthGridSection weeks={buildMonthGrid(timeline, month)} />
+                    <MonthGridSection weeks={buildMonthGrid(periodContext, month)} />
                 </View>
                 <LegendSection />
             </RunDataBoundary>

@@ -7,16 +7,16 @@ import { StatusTile } from "@/src/features/components/runs/StatusTile";
 import type { DayStatus } from "@/src/types/runs.types";
 import { STATUS_LABELS } from "@/src/utils/format/labels";
 import {
-    MIN_EASY_LOW_PCT,
-    MIN_HARD_HIGH_PCT,
-    MIN_MODERATE_MIDDLE_PCT,
+    EASY_RUN_MIN_PCT,
+    HARD_RUN_MIN_PCT,
+    MODERATE_RUN_MIN_PCT,
 } from "@/src/utils/runs/runCharacter";
 
 const LEGEND_ITEMS: { status: DayStatus; description: string }[] = [
-    { status: "easy", description: `${MIN_EASY_LOW_PCT}% or more in Z1 and Z2` },
+    { status: "easy", description: `${EASY_RUN_MIN_PCT}% or more in Z1 and Z2` },
     { status: "mixed", description: "Easy, with some harder work" },
-    { status: "moderate", description: `${MIN_MODERATE_MIDDLE_PCT}% or more in Z3` },
-    { status: "hard", description: `${MIN_HARD_HIGH_PCT}% or more in Z4 and Z5` },
+    { status: "moderate", description: `${MODERATE_RUN_MIN_PCT}% or more in Z3` },
+    { status: "hard", description: `${HARD_RUN_MIN_PCT}% or more in Z4 and Z5` },
     { status: "noZoneData", description: "You ran, without zones" },
     { status: "excluded", description: "Only runs you left out" },
 ];

@@ -5,12 +5,12 @@ import { SegmentedControl } from "@/src/features/components/SegmentedControl";
 import { useSelectionStore } from "@/src/hooks/useStores";
 import type { Granularity, Period } from "@/src/types/time.types";
 import { GRANULARITY_LABELS } from "@/src/utils/format/labels";
-import type { Timeline } from "@/src/utils/periods/timeline";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 
-type Props = { timeline: Timeline; period: Period; granularities: Granularity[] };
+type Props = { periodContext: PeriodContext; period: Period; granularities: Granularity[] };
 
 /** Edits the selection that Balance and Volume share. */
-export function PeriodPicker({ timeline, period, granularities }: Props): ReactElement {
+export function PeriodPicker({ periodContext, period, granularities }: Props): ReactElement {
     const setGranularity = useSelectionStore((state) => state.setGranularity);
     const selectPeriod = useSelectionStore((state) => state.selectPeriod);
     return (
@@ -22,7 +22,7 @@ export function PeriodPicker({ timeline, period, granularities }: Props): ReactE
                 value={period.granularity}
                 onChange={setGranularity}
             />
-            <PeriodStepper timeline={timeline} period={period} onSelect={selectPeriod} />
+            <PeriodStepper periodContext={periodContext} period={period} onSelect={selectPeriod} />
         </>
     );
 }

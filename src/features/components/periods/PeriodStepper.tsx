@@ -11,20 +11,20 @@ import { useColors } from "@/src/theme/useColors";
 import type { Period } from "@/src/types/time.types";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
 import { formatPeriodOmissions, formatPeriodTotals } from "@/src/utils/format/periodSummaryText";
+import { getOldestMs, type PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime, shiftPeriod } from "@/src/utils/periods/periods";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
-import { getOldestMs, type Timeline } from "@/src/utils/periods/timeline";
 
-type Props = { timeline: Timeline; period: Period; onSelect(period: Period): void };
+type Props = { periodContext: PeriodContext; period: Period; onSelect(period: Period): void };
 
 /** Previous and next arrows around the period's title and summary, which opens Period Detail. */
-export function PeriodStepper({ timeline, period, onSelect }: Props): ReactElement {
+export function PeriodStepper({ periodContext, period, onSelect }: Props): ReactElement {
     const colors = useColors();
     const navigation = useAppNavigation();
     const formatDate = useDateFormatter();
-    const summary = summarizePeriod(timeline.log, period);
+    const summary = summarizePeriod(periodContext.runLog, period);
     const omissions = formatPeriodOmissions(summary);
-    const isCurrent = containsTime(period, timeline.todayMs);
+    const isCurrent = containsTime(period, periodContext.todayMs);
 
     function renderArrow(offset: -1 | 1, isDisabled: boolean): ReactElement {
         return (
@@ -44,7 +44,7 @@ export function PeriodStepper({ timeline, period, onSelect }: Props): ReactEleme
 
     return (
         <View style={styles.stepper}>
-            {renderArrow(-1, period.startMs <= getOldestMs(timeline))}
+            {renderArrow(-1, period.startMs <= getOldestMs(periodContext))}
             <Touchable
                 accessibilityHint="Lists the runs"
                 onPress={() => navigation.navigate("PeriodDetail", { period })}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { EmptyState } from "@/src/features/components/EmptyState";
 import { ImportProgress } from "@/src/features/components/status/ImportProgress";
-import { SyncProblem } from "@/src/features/components/status/SyncProblem";
+import { SyncFailureNotice } from "@/src/features/components/status/SyncFailureNotice";
 import { useRunLog } from "@/src/hooks/useRunLog";
 import { useSetting, useSyncStore } from "@/src/hooks/useStores";
 
@@ -13,7 +13,7 @@ export function RunDataBoundary({ children }: { children: ReactNode }): ReactEle
     const hasSynced = useSetting("lastSyncAtMs") !== null;
     const hasFailed = useSyncStore((state) => state.failure !== null);
 
-    if (!hasRuns && (hasFailed || !hasAccess)) return <SyncProblem layout="emptyState" />;
+    if (!hasRuns && (hasFailed || !hasAccess)) return <SyncFailureNotice layout="emptyState" />;
     if (!hasRuns && !hasSynced) {
         return (
             <EmptyState
@@ -27,7 +27,7 @@ export function RunDataBoundary({ children }: { children: ReactNode }): ReactEle
     }
     return (
         <>
-            <SyncProblem layout="banner" />
+            <SyncFailureNotice layout="banner" />
             <ImportProgress />
             {children}
         </>

@@ -8,7 +8,7 @@ import { StatusBadge } from "@/src/features/components/runs/StatusBadge";
 import { useContentStyle } from "@/src/features/components/screen/useContentStyle";
 import { UnsavedChangesBanner } from "@/src/features/components/status/UnsavedChangesBanner";
 import { PeriodOverviewSection } from "@/src/features/periodDetail/sections/PeriodOverviewSection";
-import { useTimeline } from "@/src/hooks/useTimeline";
+import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import { SPACING } from "@/src/theme/tokens";
 import type { RootStackParams } from "@/src/types/navigation.types";
 import type { RunEntry } from "@/src/types/runs.types";
@@ -34,17 +34,17 @@ export function getPeriodDetailOptions({ route }: Pick<Props, "route">): { title
 
 export function PeriodDetailScreen({ route }: Props): ReactElement {
     const { period } = route.params;
-    const timeline = useTimeline();
+    const periodContext = usePeriodContext();
     return (
         <FlashList
-            data={listEntries(timeline.log, period).reverse()}
+            data={listEntries(periodContext.runLog, period).reverse()}
             keyExtractor={(entry) => entry.run.id}
             renderItem={renderEntry}
             contentContainerStyle={useContentStyle()}
             ListHeaderComponent={
                 <View style={styles.header}>
                     <UnsavedChangesBanner />
-                    <PeriodOverviewSection timeline={timeline} period={period} />
+                    <PeriodOverviewSection periodContext={periodContext} period={period} />
                 </View>
             }
         />

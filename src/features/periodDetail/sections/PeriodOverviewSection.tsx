@@ -12,18 +12,21 @@ import { sumValues } from "@/src/utils/collections/arrays";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
 import { formatPeriodOmissions, formatPeriodTotals } from "@/src/utils/format/periodSummaryText";
 import { formatCount, formatMinutes, joinDetails } from "@/src/utils/format/quantities";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime } from "@/src/utils/periods/periods";
 import { countDaysRun, summarizePeriod } from "@/src/utils/periods/periodSummary";
-import type { Timeline } from "@/src/utils/periods/timeline";
 
-type Props = { timeline: Timeline; period: Period };
+type Props = { periodContext: PeriodContext; period: Period };
 
-export function PeriodOverviewSection({ timeline: { log, todayMs }, period }: Props): ReactElement {
+export function PeriodOverviewSection({
+    periodContext: { runLog, todayMs },
+    period,
+}: Props): ReactElement {
     const formatDate = useDateFormatter();
     const targetModel = useSetting("targetModel");
-    const summary = summarizePeriod(log, period);
+    const summary = summarizePeriod(runLog, period);
     const { zoneSec, runCount } = summary;
-    const daysRun = countDaysRun(log, period);
+    const daysRun = countDaysRun(runLog, period);
     const details = joinDetails([
         runCount > 0 && `${formatMinutes(sumValues(zoneSec))} min in zones`,
         daysRun > 0 && period.granularity !== "day" && `${formatCount(daysRun, "day")} run`,

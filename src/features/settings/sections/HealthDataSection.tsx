@@ -4,7 +4,7 @@ import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
 import { Card } from "@/src/features/components/Card";
 import { ImportProgress } from "@/src/features/components/status/ImportProgress";
-import { SyncProblem } from "@/src/features/components/status/SyncProblem";
+import { SyncFailureNotice } from "@/src/features/components/status/SyncFailureNotice";
 import { useSetting, useSyncStore } from "@/src/hooks/useStores";
 import { useDateFormatter } from "@/src/hooks/useSystem";
 
@@ -22,7 +22,7 @@ export function HealthDataSection(): ReactElement {
                     ? "Not synced yet"
                     : `Last synced ${formatDate(lastSyncAtMs, "dayMonthYear")} at ${formatDate(lastSyncAtMs, "time")}`}
             </AppText>
-            <SyncProblem layout="banner" />
+            <SyncFailureNotice layout="banner" />
             <Button
                 label="Re-import all runs"
                 variant="secondary"

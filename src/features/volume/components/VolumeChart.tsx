@@ -17,13 +17,18 @@ import { buildVolumeAxis } from "@/src/utils/charts/volumeAxis";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 
 type Props = {
-    log: RunLog;
+    runLog: RunLog;
     periods: Period[];
     selectedIndex: number;
     highlightedZone: ZoneIndex | null;
 };
 
-export function VolumeChart({ log, periods, selectedIndex, highlightedZone }: Props): ReactElement {
+export function VolumeChart({
+    runLog,
+    periods,
+    selectedIndex,
+    highlightedZone,
+}: Props): ReactElement {
     const { width, onLayout } = useMeasuredWidth();
     const [scrolledRange, setScrolledRange] = useState<IndexRange | null>(null);
     if (width === 0) return <View onLayout={onLayout} style={styles.chart} />;
@@ -34,7 +39,7 @@ export function VolumeChart({ log, periods, selectedIndex, highlightedZone }: Pr
     const startIndex = Math.min(centeredIndex, periods.length - slotCount);
     const visibleRange = scrolledRange ?? { startIndex, endIndex: startIndex + slotCount };
     const axis = buildVolumeAxis(
-        log,
+        runLog,
         periods.slice(visibleRange.startIndex, visibleRange.endIndex),
     );
 
@@ -49,7 +54,7 @@ export function VolumeChart({ log, periods, selectedIndex, highlightedZone }: Pr
                     renderItem={({ item: period, index }) => (
                         <VolumeBar
                             period={period}
-                            zoneSec={summarizePeriod(log, period).zoneSec}
+                            zoneSec={summarizePeriod(runLog, period).zoneSec}
                             maxMinutes={axis.maxMinutes}
                             highlightedZone={highlightedZone}
                             isSelected={index === selectedIndex}

@@ -5,29 +5,29 @@ import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
 import { TabScreen } from "@/src/features/components/screen/TabScreen";
 import { RunDataBoundary } from "@/src/features/components/status/RunDataBoundary";
 import { VolumeChartSection } from "@/src/features/volume/sections/VolumeChartSection";
+import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import { useSelectionStore } from "@/src/hooks/useStores";
-import { useTimeline } from "@/src/hooks/useTimeline";
-import { getClampedPeriod } from "@/src/utils/periods/timeline";
+import { getClampedPeriod } from "@/src/utils/periods/periodContext";
 import { isCounted } from "@/src/utils/runs/runQueries";
 
 export function VolumeScreen(): ReactElement {
-    const timeline = useTimeline();
+    const periodContext = usePeriodContext();
     const { anchorMs, granularity, highlightedZone, setHighlightedZone } = useSelectionStore(
         (state) => state,
     );
-    const period = getClampedPeriod(timeline, anchorMs, granularity);
+    const period = getClampedPeriod(periodContext, anchorMs, granularity);
 
     return (
         <TabScreen title="Volume">
             <RunDataBoundary>
                 <PeriodPicker
-                    timeline={timeline}
+                    periodContext={periodContext}
                     period={period}
                     granularities={["day", "week", "month", "year"]}
                 />
-                {timeline.log.some(isCounted) ? (
+                {periodContext.runLog.some(isCounted) ? (
                     <VolumeChartSection
-                        timeline={timeline}
+                        periodContext={periodContext}
                         selectedPeriod={period}
                         highlightedZone={highlightedZone}
                         onClearHighlight={() => setHighlightedZone(null)}

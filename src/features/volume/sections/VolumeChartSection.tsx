@@ -9,26 +9,26 @@ import { VolumeChart } from "@/src/features/volume/components/VolumeChart";
 import type { Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
 import { formatZoneAbbreviation, formatZoneName } from "@/src/utils/format/labels";
+import { getOldestMs, type PeriodContext } from "@/src/utils/periods/periodContext";
 import { getPeriod, isSamePeriod, listPeriods } from "@/src/utils/periods/periods";
-import { getOldestMs, type Timeline } from "@/src/utils/periods/timeline";
 import { ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
 type Props = {
-    timeline: Timeline;
+    periodContext: PeriodContext;
     selectedPeriod: Period;
     highlightedZone: ZoneIndex | null;
     onClearHighlight(): void;
 };
 
 export function VolumeChartSection({
-    timeline,
+    periodContext,
     selectedPeriod,
     highlightedZone,
     onClearHighlight,
 }: Props): ReactElement {
     const { granularity } = selectedPeriod;
-    const { todayMs, weekStart } = timeline;
-    const oldestMs = getOldestMs(timeline);
+    const { todayMs, weekStart } = periodContext;
+    const oldestMs = getOldestMs(periodContext);
     const periods = useMemo(
         () => listPeriods(getPeriod(oldestMs, granularity, weekStart), todayMs + 1),
         [oldestMs, granularity, weekStart, todayMs],
@@ -42,7 +42,7 @@ export function VolumeChartSection({
             <VolumeChart
                 // A new key opens the chart at the selected period.
                 key={`${granularity}:${selectedIndex}`}
-                log={timeline.log}
+                runLog={periodContext.runLog}
                 periods={periods}
                 selectedIndex={selectedIndex}
                 highlightedZone={highlightedZone}

@@ -65,7 +65,7 @@ describe("access", () => {
         expect((await source.getAccess()).status).toBe("unavailable");
     });
 
-    test("offers the prompt until the second refusal", async () => {
+    test("offers the prompt until the second denial", async () => {
         const { source } = await connectSource({ status: "denied" });
         expect((await source.getAccess()).canRequestAccess).toBe(true);
         await source.requestAccess();

@@ -22,15 +22,15 @@ const REQUESTED_PERMISSIONS: Parameters<HealthConnectClient["requestPermission"]
     { accessType: "read", recordType: "ReadHealthDataHistory" },
 ];
 
-// After this many refusals, Android stops showing the permission prompt.
-const MAX_REFUSAL_COUNT = 2;
+// After this many denials, Android stops showing the permission prompt.
+const MAX_DENIAL_COUNT = 2;
 
 // The time filter tests a record's start, and one record can hold most of a day of samples.
 const HEART_RATE_LOOKBACK_MS = millisecondsInDay;
 
 export function createHealthConnectSource(client: HealthConnectClient): HealthSource {
     const reader = createRecordReader(client);
-    let refusalCount = 0;
+    let denialCount = 0;
 
     async function hasReadPermissions(recordTypes: readonly string[]): Promise<boolean> {
         const granted = await client.getGrantedPermissions();
@@ -56,14 +56,14 @@ export function createHealthConnectSource(client: HealthConnectClient): HealthSo
             if ((await readStatus()) === "unavailable") return "unavailable";
             await client.requestPermission(REQUESTED_PERMISSIONS);
             const status = await readStatus();
-            if (status === "denied") refusalCount++;
+            if (status === "denied") denialCount++;
             return status;
         },
         async getAccess() {
             const status = await readStatus();
             return {
                 status,
-                canRequestAccess: status === "denied" && refusalCount < MAX_REFUSAL_COUNT,
+                canRequestAccess: status === "denied" && denialCount < MAX_DENIAL_COUNT,
                 readableSinceMs: status === "granted" ? await reader.probeReadableSinceMs() : null,
             };
         },

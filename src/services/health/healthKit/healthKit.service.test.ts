@@ -56,7 +56,7 @@ describe("access", () => {
         });
     });
 
-    test("offers the prompt again after a refusal on the history page", async () => {
+    test("offers the prompt again after a denial on the history page", async () => {
         const { client, source } = createSource();
         jest.spyOn(client, "requestAuthorization").mockRejectedValue(new Error("Code=4"));
         await source.requestAccess();

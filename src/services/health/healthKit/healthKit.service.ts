@@ -95,7 +95,7 @@ export function createHealthKitSource(client: HealthKitClient): HealthSource {
 
     return {
         async requestAccess() {
-            // It resolves true after a denial, and rejects after a refusal on the history page.
+            // It resolves true after a denial, and rejects after a denial on the history page.
             await Promise.allSettled([client.requestAuthorization(PERMISSIONS)]);
             return (await queryWithLockRetry(client, readAccess)).status;
         },

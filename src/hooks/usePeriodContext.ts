@@ -2,11 +2,11 @@ import { useMemo } from "react";
 
 import { useRunLog } from "@/src/hooks/useRunLog";
 import { useSelectionStore, useSetting } from "@/src/hooks/useStores";
-import type { Timeline } from "@/src/utils/periods/timeline";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 
-export function useTimeline(): Timeline {
-    const log = useRunLog();
+export function usePeriodContext(): PeriodContext {
+    const runLog = useRunLog();
     const todayMs = useSelectionStore((state) => state.todayMs);
     const weekStart = useSetting("weekStart");
-    return useMemo(() => ({ log, todayMs, weekStart }), [log, todayMs, weekStart]);
+    return useMemo(() => ({ runLog, todayMs, weekStart }), [runLog, todayMs, weekStart]);
 }

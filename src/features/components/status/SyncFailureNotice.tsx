@@ -10,7 +10,7 @@ import { useSetting, useSyncStore } from "@/src/hooks/useStores";
 type Props = { layout: "banner" | "emptyState" };
 
 /** Explains a failed sync or missing access, with the action that resolves it. */
-export function SyncProblem({ layout }: Props): ReactElement | null {
+export function SyncFailureNotice({ layout }: Props): ReactElement | null {
     const healthAccess = useSetting("healthAccess");
     const failure = useSyncStore((state) => state.failure);
     const startSync = useSyncStore((state) => state.startSync);

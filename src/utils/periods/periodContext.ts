@@ -3,18 +3,21 @@ import type { Granularity, Period, WeekStart } from "@/src/types/time.types";
 import { getPeriod } from "@/src/utils/periods/periods";
 
 /** The inputs of every period computation. `todayMs` is the start of the current day. */
-export type Timeline = { log: RunLog; todayMs: number; weekStart: WeekStart };
+export type PeriodContext = { runLog: RunLog; todayMs: number; weekStart: WeekStart };
 
-export function getOldestMs({ log, todayMs }: Timeline): number {
-    return Math.min(log.at(0)?.run.startMs ?? todayMs, todayMs);
+export function getOldestMs({ runLog, todayMs }: PeriodContext): number {
+    return Math.min(runLog.at(0)?.run.startMs ?? todayMs, todayMs);
 }
 
 /** Returns the period that contains `anchorMs`, limited to those from the oldest run to today. */
 export function getClampedPeriod(
-    timeline: Timeline,
+    periodContext: PeriodContext,
     anchorMs: number,
     granularity: Granularity,
 ): Period {
-    const clampedMs = Math.min(Math.max(anchorMs, getOldestMs(timeline)), timeline.todayMs);
-    return getPeriod(clampedMs, granularity, timeline.weekStart);
+    const clampedMs = Math.min(
+        Math.max(anchorMs, getOldestMs(periodContext)),
+        periodContext.todayMs,
+    );
+    return getPeriod(clampedMs, granularity, periodContext.weekStart);
 }
