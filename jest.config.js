@@ -2,7 +2,7 @@
 process.env.TZ = "Europe/Berlin";
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
-const CLOCK_SETUP = "<rootDir>/tests/support/setupClock.ts";
+const ENVIRONMENT_SETUP = "<rootDir>/tests/support/setupEnvironment.ts";
 const RENDERING_SETUP = "<rootDir>/tests/support/setupRendering.ts";
 
 const PLATFORM_DIRECTORIES = ["<rootDir>/tests/acceptance", "<rootDir>/src/widgets"];
@@ -14,19 +14,19 @@ module.exports = {
             displayName: "Logic",
             roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/tests"],
             testPathIgnorePatterns: UI_DIRECTORIES,
-            setupFilesAfterEnv: [CLOCK_SETUP],
+            setupFilesAfterEnv: [ENVIRONMENT_SETUP],
             moduleNameMapper,
         },
         {
             preset: "jest-expo/ios",
             roots: UI_DIRECTORIES,
-            setupFilesAfterEnv: [CLOCK_SETUP, RENDERING_SETUP],
+            setupFilesAfterEnv: [ENVIRONMENT_SETUP, RENDERING_SETUP],
             moduleNameMapper,
         },
         {
             preset: "jest-expo/android",
             roots: PLATFORM_DIRECTORIES,
-            setupFilesAfterEnv: [CLOCK_SETUP, RENDERING_SETUP],
+            setupFilesAfterEnv: [ENVIRONMENT_SETUP, RENDERING_SETUP],
             moduleNameMapper,
         },
     ],

@@ -28,6 +28,7 @@ function createRecording(zoneSec: ZoneValues, weekOffset: number): Recording {
         workout: {
             id: `edge-case-${weekOffset}-${startMs}`,
             sourceId: "dev.watch",
+            utcOffsetSec: null,
             startMs,
             endMs: startMs + durationSec * 1000,
             durationSec,

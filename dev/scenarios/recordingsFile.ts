@@ -39,6 +39,7 @@ function mapRecord({
         workout: {
             ...record,
             sourceId: device,
+            utcOffsetSec: null,
             zoneBoundsBpm: normalizeZoneBounds(record.zoneBoundsBpm ?? []),
             pauses: mergeIntervals(pauses, record),
         },

@@ -107,6 +107,7 @@ export function simulateRun(type: SessionType, startMs: number, seed: number): R
         workout: {
             id: `simulated-${startMs}`,
             sourceId: "dev.watch",
+            utcOffsetSec: null,
             startMs,
             endMs: startMs + (durationSec + (hasPause ? PAUSE_SEC : 0)) * 1000,
             durationSec,

@@ -16,10 +16,6 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => Promise<voi
     return useStore(useAppContext().settingsStore, (state) => state.updateSettings);
 }
 
-export function useSetFallbackZones(): AppStores["setFallbackZones"] {
-    return useAppContext().setFallbackZones;
-}
-
 export function useAnnotationsStore<Value>(selector: Selector<"annotationsStore", Value>): Value {
     return useStore(useAppContext().annotationsStore, selector);
 }

@@ -24,7 +24,7 @@ type ZonesForm = {
 };
 
 function findRecordedThresholds(runLog: RunLog): ZoneThresholds | null {
-    const entry = findLatestEntry(runLog, ({ run }) => run.zoneBoundsSource === "workout");
+    const entry = findLatestEntry(runLog, ({ run }) => run.zoneBoundsBpm !== null);
     return entry?.run.zoneBoundsBpm ? getZoneThresholds(entry.run.zoneBoundsBpm) : null;
 }
 

@@ -1,10 +1,14 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { NewerFormatError } from "@/src/services/storage/storage.service";
-import type { DataStores } from "@/src/store/dataStores";
+import type { AnnotationsStore } from "@/src/store/annotations.store";
+import type { RunsStore } from "@/src/store/runs.store";
 import type { SelectionStore } from "@/src/store/selection.store";
+import type { SettingsStore } from "@/src/store/settings.store";
 import type { SyncStore } from "@/src/store/sync.store";
+import type { WritesStore } from "@/src/store/writes.store";
 import type { AppDependencies } from "@/src/types/dependencies.types";
+import type { DiagnosticsReporter } from "@/src/types/diagnostics.types";
 import type { LaunchFailure, StoredData } from "@/src/types/storage.types";
 import { compareByStart } from "@/src/utils/periods/intervals";
 
@@ -17,14 +21,31 @@ type LifecycleState = {
 
 export type LifecycleStore = StoreApi<LifecycleState>;
 
+type Stores = {
+    writesStore: WritesStore;
+    settingsStore: SettingsStore;
+    runsStore: RunsStore;
+    annotationsStore: AnnotationsStore;
+    selectionStore: SelectionStore;
+    syncStore: SyncStore;
+    reporter: DiagnosticsReporter;
+};
+
 export function createLifecycleStore(
     { storage, widgetBridge }: AppDependencies,
-    stores: DataStores & { selectionStore: SelectionStore; syncStore: SyncStore },
+    stores: Stores,
 ): LifecycleStore {
-    const defaultSettings = stores.settingsStore.getInitialState().settings;
+    const { reportError } = stores.reporter;
+    const defaultData: StoredData = {
+        settings: stores.settingsStore.getInitialState().settings,
+        syncRecord: stores.syncStore.getInitialState().record,
+        runs: [],
+        annotations: [],
+    };
 
-    function replaceData({ settings, runs, annotations }: StoredData): void {
+    function replaceData({ settings, syncRecord, runs, annotations }: StoredData): void {
         stores.settingsStore.setState({ settings });
+        stores.syncStore.setState({ record: syncRecord });
         stores.runsStore.setState({ runs: runs.sort(compareByStart) });
         stores.annotationsStore.setState({
             annotations: new Map(annotations.map((annotation) => [annotation.runId, annotation])),
@@ -36,14 +57,15 @@ export function createLifecycleStore(
         async loadData() {
             set({ launchStatus: "loading" });
             try {
-                replaceData(await storage.loadData(defaultSettings));
+                const { data, errors } = await storage.loadData(defaultData);
+                replaceData(data);
+                errors.forEach(reportError);
+                set({ launchStatus: "ready" });
             } catch (error) {
+                reportError(error);
                 const isNewer = error instanceof NewerFormatError;
                 set({ launchStatus: isNewer ? "newerFormat" : "unreadableStorage" });
-                return;
             }
-            await stores.reconcileFallbackZones();
-            set({ launchStatus: "ready" });
         },
         deleteAllData() {
             const { enqueueWrite, discardPendingWrites } = stores.writesStore.getState();
@@ -53,7 +75,7 @@ export function createLifecycleStore(
                 await storage.clearData();
                 discardPendingWrites();
                 stores.syncStore.getState().cancelSync();
-                replaceData({ settings: defaultSettings, runs: [], annotations: [] });
+                replaceData(defaultData);
                 stores.selectionStore.getState().selectCurrentWeek();
             });
         },

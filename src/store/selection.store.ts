@@ -1,7 +1,7 @@
 import { startOfDay } from "date-fns/startOfDay";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { DataStores } from "@/src/store/dataStores";
+import type { SettingsStore } from "@/src/store/settings.store";
 import type { Granularity, Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
 import { containsTime, getPeriod } from "@/src/utils/periods/periods";
@@ -28,7 +28,7 @@ function readTodayMs(): number {
     return startOfDay(Date.now()).getTime();
 }
 
-export function createSelectionStore({ getSettings }: DataStores): SelectionStore {
+export function createSelectionStore(settingsStore: SettingsStore): SelectionStore {
     return createStore<SelectionState>((set, get) => ({
         todayMs: readTodayMs(),
         anchorMs: readTodayMs(),
@@ -53,7 +53,11 @@ export function createSelectionStore({ getSettings }: DataStores): SelectionStor
             const todayMs = readTodayMs();
             if (todayMs === previousTodayMs) return;
 
-            const selectedPeriod = getPeriod(anchorMs, granularity, getSettings().weekStart);
+            const selectedPeriod = getPeriod(
+                anchorMs,
+                granularity,
+                settingsStore.getState().settings.weekStart,
+            );
             const followsToday = containsTime(selectedPeriod, previousTodayMs);
             set({ todayMs, anchorMs: followsToday ? todayMs : anchorMs });
         },

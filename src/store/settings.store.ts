@@ -21,12 +21,10 @@ export function createSettingsStore(
         settings: {
             targetModel: "pyramidal",
             weekStart: region.weekStart,
-            fallbackZoneThresholdsBpm: null,
+            myZones: null,
+            zoneCheckDismissed: false,
             diagnosticsEnabled: false,
             onboardingDone: false,
-            healthAccess: "unknown",
-            lastSyncAtMs: null,
-            reimportRequestedAtMs: null,
         },
         updateSettings(changes) {
             const settings = { ...get().settings, ...changes };

@@ -3,13 +3,15 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { syncRuns } from "@/src/services/sync/sync.service";
 import type { SyncContext } from "@/src/services/sync/sync.types";
 import { SyncError } from "@/src/services/sync/syncError";
-import type { DataStores } from "@/src/store/dataStores";
+import type { RunsStore } from "@/src/store/runs.store";
+import type { SettingsStore } from "@/src/store/settings.store";
+import type { WritesStore } from "@/src/store/writes.store";
+import type { AppDependencies } from "@/src/types/dependencies.types";
 import type { DiagnosticsReporter } from "@/src/types/diagnostics.types";
-import type { HealthSource } from "@/src/types/health.types";
-import type { Settings } from "@/src/types/settings.types";
-import type { SyncFailure, SyncProgress } from "@/src/types/sync.types";
+import type { SyncFailure, SyncProgress, SyncRecord } from "@/src/types/sync.types";
 
 type SyncState = {
+    record: SyncRecord;
     isSyncing: boolean;
     progress: SyncProgress | null;
     failure: SyncFailure | null;
@@ -27,16 +29,30 @@ export type SyncStore = StoreApi<SyncState>;
 
 const IDLE_STATE = { isSyncing: false, progress: null, failure: null };
 
+type Stores = {
+    writesStore: WritesStore;
+    settingsStore: SettingsStore;
+    runsStore: RunsStore;
+    reporter: DiagnosticsReporter;
+};
+
 export function createSyncStore(
-    healthSource: HealthSource,
-    reporter: DiagnosticsReporter,
-    { writesStore, settingsStore, runsStore, getSettings, reconcileFallbackZones }: DataStores,
+    { healthSource, storage }: AppDependencies,
+    { writesStore, settingsStore, runsStore, reporter }: Stores,
 ): SyncStore {
     const { enqueueWrite } = writesStore.getState();
     const { updateSettings } = settingsStore.getState();
     let activeSync: { completion: Promise<void>; controller: AbortController } | null = null;
 
     return createStore<SyncState>((set, get) => {
+        function updateRecord(changes: Partial<SyncRecord>): Promise<void> {
+            const record = { ...get().record, ...changes };
+            set({ record });
+            return writesStore
+                .getState()
+                .persistRecord("sync", () => storage.saveSyncRecord(record));
+        }
+
         function createContext(signal: AbortSignal): SyncContext {
             const { runs, saveRuns, removeRuns } = runsStore.getState();
 
@@ -46,14 +62,14 @@ export function createSyncStore(
                         if (!signal.aborted) await write();
                     });
                 } catch (error) {
-                    throw new SyncError("storage", error);
+                    throw new SyncError("storageFailed", error);
                 }
             }
 
             return {
                 healthSource,
                 signal,
-                settings: getSettings(),
+                record: get().record,
                 cachedRuns: new Map(runs.map((run) => [run.id, run])),
                 saveRuns: (updates) => writeUnlessCancelled(() => saveRuns(updates)),
                 removeRuns: (runIds) => writeUnlessCancelled(() => removeRuns(runIds)),
@@ -61,20 +77,18 @@ export function createSyncStore(
                 onAccess({ status, canRequestAccess }) {
                     if (signal.aborted) return;
                     set({ canRequestAccess });
-                    if (status !== getSettings().healthAccess) {
-                        void updateSettings({ healthAccess: status });
+                    if (status !== get().record.healthAccess) {
+                        void updateRecord({ healthAccess: status });
                     }
                 },
             };
         }
 
-        function recordSuccess(startedAtMs: number, settingsAtStart: Settings): Promise<void> {
+        function recordSuccess(startedAtMs: number, recordAtStart: SyncRecord): Promise<void> {
             // A re-import requested during this sync stays pending for the next one.
-            const { reimportRequestedAtMs } = getSettings();
-            const isReimportDone = reimportRequestedAtMs === settingsAtStart.reimportRequestedAtMs;
-            return updateSettings({
+            return updateRecord({
                 lastSyncAtMs: startedAtMs,
-                reimportRequestedAtMs: isReimportDone ? null : reimportRequestedAtMs,
+                isReimportPending: get().record.importGeneration !== recordAtStart.importGeneration,
             });
         }
 
@@ -85,8 +99,7 @@ export function createSyncStore(
 
             const outcome = await syncRuns(context);
             if (signal.aborted) return;
-            if (outcome === "success") await recordSuccess(startedAtMs, context.settings);
-            await reconcileFallbackZones();
+            if (outcome === "success") await recordSuccess(startedAtMs, context.record);
             if (signal.aborted) return;
 
             activeSync = null;
@@ -96,8 +109,8 @@ export function createSyncStore(
         }
 
         /** Applies `changes`, then starts a sync that sees them, after any running one. */
-        async function syncWithSettings(changes: Partial<Settings>): Promise<void> {
-            void updateSettings(changes);
+        async function syncWithRecord(changes: Partial<SyncRecord>): Promise<void> {
+            void updateRecord(changes);
             if (activeSync) await activeSync.completion;
             await get().startSync();
         }
@@ -105,8 +118,16 @@ export function createSyncStore(
         return {
             ...IDLE_STATE,
             canRequestAccess: false,
+            record: {
+                healthAccess: "unknown",
+                readableSinceMs: null,
+                lastSyncAtMs: null,
+                lastListingAtMs: null,
+                importGeneration: 1,
+                isReimportPending: false,
+            },
             async startSync() {
-                if (!getSettings().onboardingDone) return;
+                if (!settingsStore.getState().settings.onboardingDone) return;
                 if (!activeSync) {
                     const controller = new AbortController();
                     activeSync = { controller, completion: executeSync(controller.signal) };
@@ -117,11 +138,15 @@ export function createSyncStore(
                 // After a failed prompt, the sync reads the actual status and reports any failure.
                 const healthAccess = await healthSource
                     .requestAccess()
-                    .catch(() => getSettings().healthAccess);
-                await syncWithSettings({ healthAccess, onboardingDone: true });
+                    .catch(() => get().record.healthAccess);
+                void updateSettings({ onboardingDone: true });
+                await syncWithRecord({ healthAccess });
             },
             reimportRuns() {
-                return syncWithSettings({ reimportRequestedAtMs: Date.now() });
+                return syncWithRecord({
+                    isReimportPending: true,
+                    importGeneration: get().record.importGeneration + 1,
+                });
             },
             cancelSync() {
                 activeSync?.controller.abort();

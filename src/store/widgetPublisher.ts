@@ -1,39 +1,48 @@
-import type { StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
-import type { AppStores } from "@/src/store/appStores";
+import type { LifecycleStore } from "@/src/store/lifecycle.store";
+import type { RunLogSelector } from "@/src/store/runLogSelector";
+import type { SyncStore } from "@/src/store/sync.store";
+import type { WritesStore } from "@/src/store/writes.store";
+import type { DiagnosticsReporter } from "@/src/types/diagnostics.types";
+import type { Settings } from "@/src/types/settings.types";
 import type { WidgetBridge } from "@/src/types/widgets.types";
 import { buildWidgetSnapshot } from "@/src/utils/widgets/widgetSnapshot";
 
-/** Rewrites the widget snapshot after every sync and whenever one of its inputs changes. */
-export function startWidgetPublisher(widgetBridge: WidgetBridge, stores: AppStores): void {
-    function publishSnapshot(): void {
+type Stores = RunLogSelector & {
+    lifecycleStore: LifecycleStore;
+    syncStore: SyncStore;
+    writesStore: WritesStore;
+    reporter: DiagnosticsReporter;
+    getSettings(): Settings;
+};
+
+/** Rewrites the widget snapshot whenever one of its inputs changes. */
+export function startWidgetPublisher(widgetBridge: WidgetBridge, stores: Stores): void {
+    const { enqueueWrite } = stores.writesStore.getState();
+    let publishedInputs: unknown[] = [];
+
+    async function publishSnapshot(): Promise<void> {
+        const settings = stores.getSettings();
+        if (!settings.onboardingDone) return;
+        await widgetBridge.publishSnapshot(
+            buildWidgetSnapshot(stores.getRunLog(), settings, Date.now()),
+        );
+    }
+
+    function publishOnChange(): void {
         if (stores.lifecycleStore.getState().launchStatus !== "ready") return;
-        const { enqueueWrite } = stores.writesStore.getState();
-        enqueueWrite(async () => {
-            const settings = stores.getSettings();
-            if (!settings.onboardingDone) return;
-            const snapshot = buildWidgetSnapshot(stores.getRunLog(), settings, Date.now());
-            await widgetBridge.publishSnapshot(snapshot);
-        }).catch(() => {
-            // The previous snapshot stays until it expires or the next change replaces it.
-        });
+        const inputs = [
+            stores.getRunLog(),
+            stores.getSettings(),
+            stores.syncStore.getState().record,
+        ];
+        if (shallow(inputs, publishedInputs)) return;
+        publishedInputs = inputs;
+        // After a failure, the previous snapshot stays until it expires or an input changes.
+        enqueueWrite(publishSnapshot).catch(stores.reporter.reportError);
     }
 
-    function publishOnChange<State>(
-        store: StoreApi<State>,
-        select: (state: State) => unknown,
-    ): void {
-        store.subscribe((state, previous) => {
-            if (select(state) !== select(previous)) publishSnapshot();
-        });
-    }
-
-    publishOnChange(stores.runsStore, (state) => state.runs);
-    publishOnChange(stores.annotationsStore, (state) => state.annotations);
-    publishOnChange(stores.settingsStore, (state) => state.settings.targetModel);
-    publishOnChange(stores.settingsStore, (state) => state.settings.weekStart);
-    publishOnChange(stores.selectionStore, (state) => state.todayMs);
-    stores.syncStore.subscribe((state, previous) => {
-        if (previous.isSyncing && !state.isSyncing) publishSnapshot();
-    });
+    stores.subscribeToRunLog(publishOnChange);
+    stores.syncStore.subscribe(publishOnChange);
 }

@@ -1,6 +1,8 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { DiagnosticsReporter } from "@/src/types/diagnostics.types";
+
 type Write = () => Promise<void>;
 
 type WritesState = {
@@ -15,7 +17,7 @@ type WritesState = {
 
 export type WritesStore = StoreApi<WritesState>;
 
-export function createWritesStore(): WritesStore {
+export function createWritesStore(reporter: DiagnosticsReporter): WritesStore {
     const enqueueWrite = pLimit(1);
     const pendingWrites = new Map<string, Write>();
 
@@ -33,7 +35,8 @@ export function createWritesStore(): WritesStore {
                     try {
                         await write();
                         if (pendingWrites.get(recordKey) === write) pendingWrites.delete(recordKey);
-                    } catch {
+                    } catch (error) {
+                        reporter.reportError(error);
                         hasFailedWrite = true;
                     }
                 }

@@ -1,19 +1,13 @@
-import type { HealthAccessStatus } from "@/src/types/health.types";
 import type { WeekStart } from "@/src/types/time.types";
-import type { TargetModel, ZoneThresholds } from "@/src/types/zones.types";
+import type { MyZones, TargetModel } from "@/src/types/zones.types";
 
 export type Settings = {
     targetModel: TargetModel;
     weekStart: WeekStart;
-    /** "My zones". They apply to runs that have heart rate and no recorded bounds. */
-    fallbackZoneThresholdsBpm: ZoneThresholds | null;
+    myZones: MyZones | null;
+    zoneCheckDismissed: boolean;
     diagnosticsEnabled: boolean;
     onboardingDone: boolean;
-    healthAccess: HealthAccessStatus;
-    /** Start time of the last sync that did not fail. */
-    lastSyncAtMs: number | null;
-    /** Until a sync succeeds, runs imported before this time are read again. */
-    reimportRequestedAtMs: number | null;
 };
 
 export type DistanceUnit = "km" | "mi";

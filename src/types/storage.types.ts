@@ -1,27 +1,34 @@
 import type { AsyncStorageStatic } from "@react-native-async-storage/async-storage";
 
-import type { Run, RunAnnotation, RunUpdate } from "@/src/types/runs.types";
+import type { RunAnnotation, StoredRun } from "@/src/types/runs.types";
 import type { Settings } from "@/src/types/settings.types";
+import type { SyncRecord } from "@/src/types/sync.types";
 import type { WidgetSnapshot } from "@/src/types/widgets.types";
-import type { HeartRateHistogram } from "@/src/types/zones.types";
 
 export type KeyValueStore = Pick<
     AsyncStorageStatic,
     "getAllKeys" | "multiGet" | "multiSet" | "multiRemove"
 >;
 
-export type StoredData = { settings: Settings; runs: Run[]; annotations: RunAnnotation[] };
+export type StoredData = {
+    settings: Settings;
+    syncRecord: SyncRecord;
+    runs: StoredRun[];
+    annotations: RunAnnotation[];
+};
 
 export type AppStorage = {
-    /** Never writes. A missing or invalid settings field takes its value from `defaultSettings`. */
-    loadData(defaultSettings: Settings): Promise<StoredData>;
+    /**
+     * Never writes. A missing or invalid field of the settings or the sync record takes its value
+     * from `defaults`. `errors` describes the records that were skipped as invalid.
+     */
+    loadData(defaults: StoredData): Promise<{ data: StoredData; errors: unknown[] }>;
     saveSettings(settings: Settings): Promise<void>;
+    saveSyncRecord(syncRecord: SyncRecord): Promise<void>;
     saveAnnotation(annotation: RunAnnotation): Promise<void>;
-    /** `updates` must not be empty. */
-    saveRuns(updates: RunUpdate[]): Promise<void>;
+    /** `runs` must not be empty. */
+    saveRuns(runs: StoredRun[]): Promise<void>;
     removeRuns(runIds: string[]): Promise<void>;
-    /** Returns one element per id: `null` where the histogram is missing or invalid. */
-    loadHistograms(runIds: string[]): Promise<(HeartRateHistogram | null)[]>;
     saveWidgetSnapshot(snapshot: WidgetSnapshot): Promise<void>;
     loadWidgetSnapshot(): Promise<WidgetSnapshot | null>;
     /** Removes the keys of this app and no others. */

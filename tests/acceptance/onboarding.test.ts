@@ -7,9 +7,9 @@ import { openTab } from "@/tests/support/userActions";
 describe("1. First launch, permission granted", () => {
     beforeEach(() =>
         renderOnboardedApp([
-            buildRecording("2027-01-11T08:00", [20, 10, 0, 0, 0]),
-            buildRecording("2027-01-12T08:00", [10, 10, 12, 5, 3]),
-            buildRecording("2027-01-14T08:00", [20, 10, 0, 0, 0]),
+            buildRecording("2027-01-11T08:00", { zoneMinutes: [20, 10, 0, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [10, 10, 12, 5, 3] }),
+            buildRecording("2027-01-14T08:00", { zoneMinutes: [20, 10, 0, 0, 0] }),
         ]),
     );
 

@@ -6,7 +6,11 @@ import { pressButton, renderOnboardedApp, restartApp } from "@/tests/support/ren
 import { openRunDetail, openTab, selectOption, toggleSwitch } from "@/tests/support/userActions";
 
 describe("7. Middle drift", () => {
-    beforeEach(() => renderOnboardedApp([buildRecording("2027-01-12T08:00", [40, 30, 30, 0, 0])]));
+    beforeEach(() =>
+        renderOnboardedApp([
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [40, 30, 30, 0, 0] }),
+        ]),
+    );
 
     test("a week with 30% in Zone 3 is Middle-heavy", () => {
         expect(screen.getByLabelText("Verdict: Middle-heavy")).toBeVisible();
@@ -20,9 +24,9 @@ describe("7. Middle drift", () => {
 describe("9. Volume granularity", () => {
     beforeEach(async () => {
         await renderOnboardedApp([
-            buildRecording("2026-12-03T08:00", [30, 10, 0, 0, 0]),
-            buildRecording("2026-12-31T23:50", [20, 0, 15, 0, 0]),
-            buildRecording("2027-01-12T08:00", [25, 0, 0, 20, 0]),
+            buildRecording("2026-12-03T08:00", { zoneMinutes: [30, 10, 0, 0, 0] }),
+            buildRecording("2026-12-31T23:50", { zoneMinutes: [20, 0, 15, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [25, 0, 0, 20, 0] }),
         ]);
         await openTab("Volume");
         await selectOption("Month");
@@ -51,8 +55,8 @@ describe("11. Offline", () => {
     beforeEach(async () => {
         global.fetch = jest.fn().mockRejectedValue(new TypeError("Network request failed"));
         const device = await renderOnboardedApp([
-            buildRecording("2027-01-05T08:00", [45, 0, 0, 0, 0]),
-            buildRecording("2027-01-12T08:00", [30, 0, 0, 0, 0]),
+            buildRecording("2027-01-05T08:00", { zoneMinutes: [45, 0, 0, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [30, 0, 0, 0, 0] }),
         ]);
         await openTab("Settings");
         await toggleSwitch("Share diagnostics");

@@ -14,7 +14,9 @@ import {
 
 describe("3. Zone split", () => {
     beforeEach(async () => {
-        await renderOnboardedApp([buildRecording("2027-01-12T08:00", [40, 10, 10, 0, 0])]);
+        await renderOnboardedApp([
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [40, 10, 10, 0, 0] }),
+        ]);
         await openRunDetail("Tue 12 Jan");
     });
 
@@ -31,7 +33,9 @@ describe("3. Zone split", () => {
 
 describe("4. Hard run", () => {
     test("a run with 20% in Zone 4 fills its day with the hard colour", async () => {
-        await renderOnboardedApp([buildRecording("2027-01-12T08:00", [40, 0, 0, 10, 0])]);
+        await renderOnboardedApp([
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [40, 0, 0, 10, 0] }),
+        ]);
 
         await openTab("Calendar");
 
@@ -44,8 +48,8 @@ describe("4. Hard run", () => {
 describe("5. Exclusion", () => {
     beforeEach(async () => {
         await renderOnboardedApp([
-            buildRecording("2027-01-11T08:00", [40, 0, 0, 0, 0]),
-            buildRecording("2027-01-12T08:00", [15, 0, 0, 0, 0]),
+            buildRecording("2027-01-11T08:00", { zoneMinutes: [40, 0, 0, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [15, 0, 0, 0, 0] }),
         ]);
         await openRunDetail("Tue 12 Jan");
         await toggleSwitch("Exclude from analysis");
@@ -103,8 +107,11 @@ describe("6. Note", () => {
 describe("8. No zone data", () => {
     beforeEach(() =>
         renderOnboardedApp([
-            buildRecording("2027-01-11T08:00", [40, 0, 0, 0, 0]),
-            buildRecording("2027-01-12T08:00", [15, 0, 0, 0, 0], { zoneBoundsBpm: null }),
+            buildRecording("2027-01-11T08:00", { zoneMinutes: [40, 0, 0, 0, 0] }),
+            buildRecording("2027-01-12T08:00", {
+                zoneMinutes: [15, 0, 0, 0, 0],
+                zoneBoundsBpm: null,
+            }),
         ]),
     );
 

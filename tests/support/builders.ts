@@ -1,11 +1,13 @@
-import { getRunCharacter } from "@/src/utils/runs/runCharacter";
+import { NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
 import { buildRunLog } from "@/src/utils/runs/runLog";
+import { deriveRun } from "@/src/utils/runs/runZones";
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const ZONE_BOUNDS_BPM = [100, 120, 140, 160, 180, 200];
+const DEFAULT_ZONE_MINUTES = [30, 0, 0, 0, 0];
 const ZONE_MIDPOINTS_BPM = [110, 130, 150, 170, 190];
 
 /** Parses "2027-01-07" or "2027-01-07T08:00" in the local time zone. */
@@ -20,23 +22,27 @@ export function toSeconds(zoneMinutes) {
     return zoneMinutes.map((minutes) => Math.round(minutes * 60));
 }
 
-function buildTiming(start, zoneMinutes) {
+function buildWorkout(start, zoneMinutes, overrides) {
     const startMs = typeof start === "string" ? parseTime(start) : start;
     const durationSec = toSeconds(zoneMinutes).reduce((total, seconds) => total + seconds);
-    return { id: `run-${start}`, startMs, endMs: startMs + durationSec * 1000, durationSec };
-}
-
-/** Builds a workout with a sample every 5 s that spends `zoneMinutes` in Zones 1 to 5. */
-export function buildRecording(start, zoneMinutes = [30, 0, 0, 0, 0], overrides = {}) {
-    const workout = {
-        ...buildTiming(start, zoneMinutes),
+    return {
+        id: `run-${start}`,
         sourceId: "com.example.watch",
+        startMs,
+        endMs: startMs + durationSec * 1000,
+        utcOffsetSec: null,
+        durationSec,
+        pauses: [],
         distanceM: 8000,
         avgHr: null,
         zoneBoundsBpm: ZONE_BOUNDS_BPM,
-        pauses: [],
         ...overrides,
     };
+}
+
+/** Builds a workout with a sample every 5 s that spends `zoneMinutes` in Zones 1 to 5. */
+export function buildRecording(start, { zoneMinutes = DEFAULT_ZONE_MINUTES, ...overrides } = {}) {
+    const workout = buildWorkout(start, zoneMinutes, overrides);
     const samples = toSeconds(zoneMinutes)
         .flatMap((seconds, zoneIndex) => Array(seconds / 5).fill(ZONE_MIDPOINTS_BPM[zoneIndex]))
         .map((bpm, index) => ({ timestampMs: workout.startMs + index * 5000, bpm }));
@@ -46,40 +52,41 @@ export function buildRecording(start, zoneMinutes = [30, 0, 0, 0, 0], overrides 
 /** Builds one 30-minute Zone 1 recording on each of the `count` days before `NOW_MS`, newest first. */
 export function buildDailyRecordings(count, overrides = {}) {
     return Array.from({ length: count }, (_, index) =>
-        buildRecording(NOW_MS - (index + 1) * DAY_MS, undefined, {
-            id: `day-${index}`,
-            ...overrides,
-        }),
+        buildRecording(NOW_MS - (index + 1) * DAY_MS, { id: `day-${index}`, ...overrides }),
     );
 }
 
-export function buildRun(start, zoneMinutes = [30, 0, 0, 0, 0], overrides = {}) {
-    const timing = buildTiming(start, zoneMinutes);
-    return {
-        ...timing,
-        distanceM: 8000,
-        avgHr: 130,
-        heartRateSec: timing.durationSec,
-        zoneSec: toSeconds(zoneMinutes),
-        zoneBoundsBpm: ZONE_BOUNDS_BPM,
-        zoneBoundsSource: "workout",
-        hasZoneData: true,
-        character: getRunCharacter(toSeconds(zoneMinutes)),
-        hasReadError: false,
-        importedAtMs: NOW_MS,
-        ...overrides,
-    };
+/** `secondsByBpm` maps a heart rate to the time at it. */
+export function buildHeartRate(secondsByBpm) {
+    const values = Object.keys(secondsByBpm).map(Number);
+    const minBpm = Math.min(...values);
+    const durationsSec = Array.from(
+        { length: Math.max(...values) - minBpm + 1 },
+        (_, index) => secondsByBpm[minBpm + index] ?? 0,
+    );
+    return { ...NO_HEART_RATE, minBpm, durationsSec };
 }
 
-export function buildRunWithoutZones(start, minutes = 30, overrides = {}) {
-    return buildRun(start, [minutes, 0, 0, 0, 0], {
-        zoneSec: [0, 0, 0, 0, 0],
-        zoneBoundsBpm: null,
-        zoneBoundsSource: null,
-        hasZoneData: false,
-        character: null,
-        ...overrides,
-    });
+/** Builds the run that an import of the equivalent recording gives under `myZones`. */
+export function buildRun(
+    start,
+    { zoneMinutes = DEFAULT_ZONE_MINUTES, myZones = null, ...overrides } = {},
+) {
+    const entries = toSeconds(zoneMinutes).map((seconds, index) => [
+        ZONE_MIDPOINTS_BPM[index],
+        seconds,
+    ]);
+    const storedRun = {
+        heartRate: buildHeartRate(Object.fromEntries(entries)),
+        readStatus: "complete",
+        importGeneration: 1,
+        ...buildWorkout(start, zoneMinutes, overrides),
+    };
+    return deriveRun(storedRun, myZones);
+}
+
+export function buildMyZones(thresholdsBpm, { overridesRecordedBounds = false } = {}) {
+    return { input: { method: "custom" }, thresholdsBpm, overridesRecordedBounds };
 }
 
 export function buildAnnotation({ id, startMs, endMs }, overrides) {

@@ -1,7 +1,7 @@
 import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
 import { createFakeHealthData } from "@/dev/fakes/healthData";
 import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
-import { createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
+import { createFakeDisk, createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
 import { createMemoryWidgetBridge } from "@/dev/fakes/memoryWidgetBridge";
 import { createAppStorage } from "@/src/services/storage/storage.service";
 
@@ -12,13 +12,14 @@ function spyOnMethods(methods) {
 }
 
 /** Creates `AppDependencies` from fakes, with the state behind them, which outlives a launch. */
-export function createDevice(healthOverrides = {}) {
+export function createDevice({ storedValues, ...healthOverrides } = {}) {
     const healthData = createFakeHealthData(healthOverrides);
-    const storedValues = new Map();
-    const keyValueStore = spyOnMethods(createMemoryKeyValueStore(storedValues));
+    const disk = createFakeDisk(storedValues);
+    const keyValueStore = spyOnMethods(createMemoryKeyValueStore(disk));
     return {
         healthData,
-        storedValues,
+        disk,
+        storedValues: disk.values,
         keyValueStore,
         healthSource: spyOnMethods(createFakeHealthSource(healthData)),
         storage: createAppStorage(keyValueStore),
@@ -31,6 +32,10 @@ export function createDevice(healthOverrides = {}) {
         },
         region: { locale: "en-GB", uses24HourClock: true, weekStart: "mon", distanceUnit: "km" },
     };
+}
+
+export function listWrittenKeys(device) {
+    return device.keyValueStore.multiSet.mock.calls.flat(2).map(([key]) => key);
 }
 
 /** Awaits `action` before the `callNumber`-th next call of `mock`. If it throws, the call rejects. */

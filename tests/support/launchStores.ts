@@ -1,5 +1,6 @@
 import { createAppStores } from "@/src/store/appStores";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
+import { buildMyZones } from "@/tests/support/builders";
 import { createDevice } from "@/tests/support/device";
 
 /** Launches the real stores on `device`, without screens. */
@@ -16,6 +17,11 @@ export async function launchStores(device) {
         connectHealthData,
         getEntry,
         updateSettings: stores.settingsStore.getState().updateSettings,
+        setMyZones: (thresholdsBpm, options) =>
+            stores.settingsStore
+                .getState()
+                .updateSettings({ myZones: thresholdsBpm && buildMyZones(thresholdsBpm, options) }),
+        getSyncRecord: () => stores.syncStore.getState().record,
         deleteAllData: stores.lifecycleStore.getState().deleteAllData,
         flushWrites: stores.writesStore.getState().flushPendingWrites,
         annotateRun: (runId, changes) =>

@@ -5,7 +5,7 @@ const START_MS = parseTime("2027-01-12T08:00");
 
 test("seven copies of one run count once", async () => {
     const copies = Array.from({ length: 7 }, (_, index) =>
-        buildRecording(START_MS, undefined, { id: `copy-${index}` }),
+        buildRecording(START_MS, { id: `copy-${index}` }),
     );
     const { app } = await importRecordings(copies);
     expect(app.getTotals()).toMatchObject({ runCount: 1, zoneSec: [1800, 0, 0, 0, 0] });
@@ -21,31 +21,27 @@ test("two consecutive runs both count", async () => {
 
 test("a five-minute fragment does not hide the full run", async () => {
     const { app } = await importRecordings([
-        buildRecording(START_MS, [5, 0, 0, 0, 0], { id: "fragment" }),
-        buildRecording(START_MS, [60, 0, 0, 0, 0], { id: "full" }),
+        buildRecording(START_MS, { zoneMinutes: [5, 0, 0, 0, 0], id: "fragment" }),
+        buildRecording(START_MS, { zoneMinutes: [60, 0, 0, 0, 0], id: "full" }),
     ]);
     expect(app.listRunIds()).toEqual(["full"]);
 });
 
 test("a run that returns under a new id keeps its exclusion and note", async () => {
-    const { device, app } = await importRecordings([
-        buildRecording(START_MS, undefined, { id: "old" }),
-    ]);
+    const { device, app } = await importRecordings([buildRecording(START_MS, { id: "old" })]);
     await app.annotateRun("old", { note: "Strap slipped", excluded: true });
     device.healthData.recordings = [];
     await app.startSync();
 
-    device.healthData.recordings = [buildRecording(START_MS + 2000, undefined, { id: "new" })];
+    device.healthData.recordings = [buildRecording(START_MS + 2000, { id: "new" })];
     await app.startSync();
     expect(app.getEntry("new")).toMatchObject({ note: "Strap slipped", excluded: true });
 });
 
 test("excluding a run keeps the note that it inherited", async () => {
-    const { device, app } = await importRecordings([
-        buildRecording(START_MS, undefined, { id: "old" }),
-    ]);
+    const { device, app } = await importRecordings([buildRecording(START_MS, { id: "old" })]);
     await app.annotateRun("old", { note: "Strap slipped" });
-    device.healthData.recordings = [buildRecording(START_MS, undefined, { id: "new" })];
+    device.healthData.recordings = [buildRecording(START_MS, { id: "new" })];
     await app.startSync();
 
     await app.annotateRun("new", { excluded: true });

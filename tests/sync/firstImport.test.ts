@@ -40,7 +40,7 @@ test.each([
     ["ends before it starts", -1],
 ])("a workout that %s is stored without reading its samples", async (_, lengthMs) => {
     const startMs = NOW_MS - 10 * DAY_MS;
-    const recording = buildRecording(startMs, undefined, { id: "a", endMs: startMs + lengthMs });
+    const recording = buildRecording(startMs, { id: "a", endMs: startMs + lengthMs });
     const device = createDevice({ recordings: [recording] });
     const app = await launchStores(device);
     await app.connectHealthData();

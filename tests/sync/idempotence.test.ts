@@ -14,7 +14,7 @@ test("a repeated sync writes no run", async () => {
     const { device, app } = await importRecordings([...buildDailyRecordings(3), withoutHeartRate]);
     await app.startSync();
     const writtenKeys = device.keyValueStore.multiSet.mock.calls.flat(2).map(([key]) => key);
-    expect(writtenKeys).toEqual(["mostly-easy:version", "mostly-easy:settings"]);
+    expect(writtenKeys).toEqual(["mostly-easy:sync"]);
 });
 
 test("a repeated sync reads no heart rate for covered runs", async () => {

@@ -25,13 +25,14 @@ const command = fc.oneof(
         fc.string({ unit: "grapheme", minLength: 1 }),
         fc.boolean(),
     ),
-    defineCommand(
-        "setFallbackZones",
-        fc.constantFrom(null, [100, 120, 140, 160], [115, 155, 175, 195]),
-    ),
+    defineCommand("setMyZones", fc.constantFrom(null, [100, 120, 140, 160], [115, 155, 175, 195])),
     defineCommand("syncRuns"),
     defineCommand("reimportRuns"),
-    defineCommand("syncWithFault", callCount, fc.constantFrom("error", "quota", "revocation")),
+    defineCommand(
+        "syncWithFault",
+        callCount,
+        fc.constantFrom("error", "quotaExceeded", "revocation"),
+    ),
     defineCommand("restartApp"),
     defineCommand("restartDuringReimport", callCount),
 );

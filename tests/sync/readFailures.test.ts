@@ -9,7 +9,7 @@ describe.each([
         method: "listRunningWorkouts",
         callNumber: 1,
         error: new Error(),
-        failure: "read",
+        failure: "readFailed",
         unreadCount: 12,
     },
     {
@@ -17,20 +17,20 @@ describe.each([
         method: "listHeartRateSamples",
         callNumber: 10,
         error: new Error(),
-        failure: "read",
+        failure: "readFailed",
         unreadCount: 1,
     },
     {
         name: "the quota runs out halfway",
         method: "listHeartRateSamples",
         callNumber: 6,
-        error: new SyncError("quota"),
-        failure: "quota",
+        error: new SyncError("quotaExceeded"),
+        failure: "quotaExceeded",
         unreadCount: 5,
     },
 ])("when $name", ({ method, callNumber, error, failure, unreadCount }) => {
     async function runFailingSync() {
-        const cached = buildRecording("2026-06-01T08:00", undefined, { id: "cached" });
+        const cached = buildRecording("2026-06-01T08:00", { id: "cached" });
         const { device, app } = await importRecordings([cached]);
         device.healthData.recordings.push(...buildDailyRecordings(12));
         interceptCall(device.healthSource[method], callNumber, () => Promise.reject(error));
@@ -50,7 +50,7 @@ describe.each([
 
     test("lastSyncAtMs is unchanged", async () => {
         const { app } = await runFailingSync();
-        expect(app.getSettings().lastSyncAtMs).toBe(NOW_MS);
+        expect(app.getSyncRecord().lastSyncAtMs).toBe(NOW_MS);
     });
 
     test("the next launch reads only the unfinished runs", async () => {
@@ -74,13 +74,16 @@ describe("a run that can never be read", () => {
 
     test("is listed with its read error", async () => {
         const app = await syncUnreadableRun();
-        expect(app.getEntry("day-0").run).toMatchObject({ hasZoneData: false, hasReadError: true });
+        expect(app.getEntry("day-0").run).toMatchObject({
+            hasZoneData: false,
+            readStatus: "failed",
+        });
     });
 
     test("does not fail later syncs", async () => {
         const app = await syncUnreadableRun();
         await app.startSync();
-        expect(app.getSettings().lastSyncAtMs).toBe(NOW_MS + 60_000);
+        expect(app.getSyncRecord().lastSyncAtMs).toBe(NOW_MS + 60_000);
     });
 });
 

@@ -18,6 +18,7 @@ test("deleting the only workout removes its run and histogram from storage", asy
     expect([...device.storedValues.keys()]).toEqual([
         "mostly-easy:version",
         "mostly-easy:settings",
+        "mostly-easy:sync",
     ]);
 });
 
@@ -27,7 +28,7 @@ describe.each(["denied", "unknown"])("access that becomes %s", (status) => {
         device.healthData.status = status;
         await app.startSync();
         expect(app.getTotals().runCount).toBe(2);
-        expect(app.getSettings()).toMatchObject({ healthAccess: status, lastSyncAtMs: NOW_MS });
+        expect(app.getSyncRecord()).toMatchObject({ healthAccess: status, lastSyncAtMs: NOW_MS });
     });
 
     test("during the id listing keeps the cache", async () => {
@@ -37,7 +38,7 @@ describe.each(["denied", "unknown"])("access that becomes %s", (status) => {
         });
         await app.startSync();
         expect(app.getTotals().runCount).toBe(2);
-        expect(app.getSettings()).toMatchObject({ healthAccess: status, lastSyncAtMs: NOW_MS });
+        expect(app.getSyncRecord()).toMatchObject({ healthAccess: status, lastSyncAtMs: NOW_MS });
     });
 
     test("during an import leaves no run without its heart rate", async () => {

@@ -14,7 +14,7 @@ function createFaultyDevice(faults) {
         device.healthSource[name] = async (...args) => {
             if (faults.remainingCallCount-- === 0) {
                 if (faults.kind === "error") throw new Error("Injected read failure");
-                if (faults.kind === "quota") throw new SyncError("quota");
+                if (faults.kind === "quotaExceeded") throw new SyncError("quotaExceeded");
                 device.healthData.status = "unknown";
             }
             return method(...args);
@@ -28,7 +28,7 @@ function createFaultyDevice(faults) {
             await write([item]);
         }
     };
-    const store = createMemoryKeyValueStore(device.storedValues);
+    const store = createMemoryKeyValueStore(device.disk);
     device.storage = createAppStorage({
         ...store,
         multiSet: limitWrites(store.multiSet),
@@ -57,11 +57,10 @@ export async function createSimulation() {
         if (usedAgeDays.has(ageDays)) return;
         usedAgeDays.add(ageDays);
         const overrides = { id: `id-${nextId++}`, zoneBoundsBpm };
-        const { workout, listSamples } = buildRecording(
-            NOW_MS - ageDays * DAY_MS,
+        const { workout, listSamples } = buildRecording(NOW_MS - ageDays * DAY_MS, {
             zoneMinutes,
-            overrides,
-        );
+            ...overrides,
+        });
         recordings.push({ workout, listSamples: () => (hasHeartRate() ? listSamples() : []) });
     }
 
@@ -92,9 +91,9 @@ export async function createSimulation() {
             annotationsByStartMs.set(entry.run.startMs, { note, excluded });
             await app.annotateRun(entry.run.id, { note, excluded });
         },
-        setFallbackZones(thresholds) {
+        setMyZones(thresholds) {
             fallbackThresholds = thresholds;
-            return app.setFallbackZones(thresholds);
+            return app.setMyZones(thresholds);
         },
         syncRuns: () => app.startSync(),
         reimportRuns: () => app.reimportRuns(),
@@ -121,7 +120,7 @@ export async function createSimulation() {
         },
         async importOnFreshInstall() {
             const freshApp = await launchStores(createDevice({ recordings }));
-            await freshApp.setFallbackZones(fallbackThresholds);
+            await freshApp.setMyZones(fallbackThresholds);
             await freshApp.connectHealthData();
             for (const { run } of freshApp.getRunLog()) {
                 await freshApp.annotateRun(run.id, annotationsByStartMs.get(run.startMs));

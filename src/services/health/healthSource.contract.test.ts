@@ -36,7 +36,7 @@ describe.each([
     async function importFromSource(recordings) {
         const { data, source } = await connectSource(recordings);
         const app = await launchStores({ ...createDevice(), healthSource: source });
-        await app.setFallbackZones([120, 140, 160, 180]);
+        await app.setMyZones([120, 140, 160, 180]);
         await app.connectHealthData();
         return { data, app };
     }
@@ -52,7 +52,7 @@ describe.each([
     test("lists a workout with its interval, active time and pauses", async () => {
         const pauses = [{ startMs: START_MS + MINUTE_MS, endMs: START_MS + 3 * MINUTE_MS }];
         const { source } = await connectSource([
-            buildRecording(START_MS, undefined, { id: "a", pauses, durationSec: 1680 }),
+            buildRecording(START_MS, { id: "a", pauses, durationSec: 1680 }),
         ]);
         expect(await source.listRunningWorkouts(null)).toMatchObject([
             {
@@ -73,7 +73,7 @@ describe.each([
 
     test("lists all of 2,500 workout ids", async () => {
         const recordings = Array.from({ length: 2500 }, (_, index) =>
-            buildRecording(START_MS - index * DAY_MS, [0.25, 0, 0, 0, 0]),
+            buildRecording(START_MS - index * DAY_MS, { zoneMinutes: [0.25, 0, 0, 0, 0] }),
         );
         const { source } = await connectSource(recordings);
         expect(new Set(await source.listWorkoutIds()).size).toBe(2500);
@@ -89,7 +89,8 @@ describe.each([
 
     test("returns the samples of the densest heart rate source", async () => {
         const watch = buildRecording(START_MS);
-        const ring = buildRecording(START_MS, [0, 0, 0, 0, 1], {
+        const ring = buildRecording(START_MS, {
+            zoneMinutes: [0, 0, 0, 0, 1],
             id: "ring",
             sourceId: "com.example.ring",
         });
@@ -99,8 +100,8 @@ describe.each([
 
     test("a run recorded by two apps counts once, with the distance of one", async () => {
         const { app } = await importFromSource([
-            buildRecording(START_MS, undefined, { id: "a" }),
-            buildRecording(START_MS, undefined, { id: "b", sourceId: "com.example.phone" }),
+            buildRecording(START_MS, { id: "a" }),
+            buildRecording(START_MS, { id: "b", sourceId: "com.example.phone" }),
         ]);
         expect(app.getRunLog()).toMatchObject([
             { recordingCount: 2, run: { distanceM: 8000, zoneSec: [1800, 0, 0, 0, 0] } },
@@ -116,13 +117,11 @@ describe.each([
 
     test("heart rate that another app writes later is added", async () => {
         const withoutSamples = {
-            ...buildRecording(START_MS, undefined, { id: "a" }),
+            ...buildRecording(START_MS, { id: "a" }),
             listSamples: () => [],
         };
         const { data, app } = await importFromSource([...buildDailyRecordings(1), withoutSamples]);
-        data.recordings.push(
-            buildRecording(START_MS, undefined, { id: "b", sourceId: "com.example.strap" }),
-        );
+        data.recordings.push(buildRecording(START_MS, { id: "b", sourceId: "com.example.strap" }));
         await app.startSync();
         expect(app.getEntry("a").run.zoneSec).toEqual([1800, 0, 0, 0, 0]);
     });

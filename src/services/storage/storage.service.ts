@@ -1,119 +1,93 @@
-import type { ZodType } from "zod";
-
+import { migrateFormat1, type Migration } from "@/src/services/storage/format1Migration";
+import { createRecordStore, type StoredRecord } from "@/src/services/storage/recordStore";
+import {
+    ANNOTATION_PREFIX,
+    RUN_PREFIX,
+    SETTINGS_KEY,
+    SYNC_KEY,
+    VERSION_KEY,
+    WIDGET_SNAPSHOT_KEY,
+} from "@/src/services/storage/storageKeys";
 import {
     annotationSchema,
-    createSettingsSchema,
-    histogramSchema,
+    parseRecords,
+    parseSettings,
+    parseSyncRecord,
     runSchema,
     widgetSnapshotSchema,
 } from "@/src/services/storage/storageSchemas";
 import type { AppStorage, KeyValueStore } from "@/src/types/storage.types";
-import { splitIntoChunks } from "@/src/utils/collections/arrays";
 
-const FORMAT_VERSION = 1;
-
-// AsyncStorage.multiGet deduplicates keys with indexOf, so its cost is quadratic in the key count.
-const MAX_KEYS_PER_READ = 200;
+const FORMAT_VERSION = 2;
+const VERSION_RECORD: StoredRecord = [VERSION_KEY, FORMAT_VERSION];
 
 export class NewerFormatError extends Error {}
 
-function parseRecord<Value>(json: string | null, schema: ZodType<Value>): Value | null {
-    if (!json) return null;
-    try {
-        return schema.parse(JSON.parse(json));
-    } catch {
-        return null;
+function planMigration(records: ReadonlyMap<string, unknown>): Migration | null {
+    const version = Number(records.get(VERSION_KEY));
+    if (version > FORMAT_VERSION) {
+        throw new NewerFormatError(`Stored format version ${version} exceeds ${FORMAT_VERSION}`);
     }
+    return version === FORMAT_VERSION ? null : migrateFormat1(records);
 }
 
 export function createAppStorage(store: KeyValueStore, keyPrefix = "mostly-easy:"): AppStorage {
-    const versionKey = `${keyPrefix}version`;
-    const settingsKey = `${keyPrefix}settings`;
-    const widgetSnapshotKey = `${keyPrefix}widget-snapshot`;
-    const runPrefix = `${keyPrefix}run:`;
-    const histogramPrefix = `${keyPrefix}histogram:`;
-    const annotationPrefix = `${keyPrefix}annotation:`;
+    const recordStore = createRecordStore(store, keyPrefix);
 
-    async function readRecords<Value>(
-        keys: string[],
-        schema: ZodType<Value>,
-    ): Promise<(Value | null)[]> {
-        const records: (Value | null)[] = [];
-        for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
-            const pairs = await store.multiGet(chunk);
-            records.push(...pairs.map(([, json]) => parseRecord(json, schema)));
-        }
-        return records;
+    // A migration is applied in memory at launch and written before the next change, so the data
+    // also opens on a full disk. On empty storage it writes only the version.
+    let pendingMigration: Migration | null = null;
+
+    async function writePendingMigration(): Promise<void> {
+        if (!pendingMigration) return;
+        const { changedRecords, obsoleteKeys } = pendingMigration;
+        await recordStore.writeRecords(changedRecords);
+        await recordStore.removeRecords(obsoleteKeys);
+        await recordStore.writeRecords([VERSION_RECORD]);
+        pendingMigration = null;
     }
 
-    function writeRecords(records: [key: string, value: unknown][]): Promise<void> {
-        return store.multiSet(records.map(([key, value]) => [key, JSON.stringify(value)]));
-    }
-
-    async function checkFormatVersion(): Promise<void> {
-        const [[, version]] = await store.multiGet([versionKey]);
-        if (Number(version) > FORMAT_VERSION) {
-            throw new NewerFormatError(
-                `Stored format version ${version} exceeds ${FORMAT_VERSION}`,
-            );
-        }
+    async function saveRecords(records: StoredRecord[]): Promise<void> {
+        await writePendingMigration();
+        await recordStore.writeRecords(records);
     }
 
     return {
-        async loadData(defaultSettings) {
-            await checkFormatVersion();
-            const keys = await store.getAllKeys();
-            const runKeys = keys.filter((key) => key.startsWith(runPrefix));
-            const annotationKeys = keys.filter((key) => key.startsWith(annotationPrefix));
+        async loadData(defaults) {
+            const { records, errors } = await recordStore.readRecords(await recordStore.listKeys());
+            pendingMigration = planMigration(records);
+            pendingMigration?.changedRecords.forEach(([key, value]) => records.set(key, value));
+            pendingMigration?.obsoleteKeys.forEach((key) => records.delete(key));
 
-            const [settings] = await readRecords(
-                [settingsKey],
-                createSettingsSchema(defaultSettings),
-            );
-            const runs = await readRecords(runKeys, runSchema);
-            const annotations = await readRecords(annotationKeys, annotationSchema);
+            const runs = parseRecords(records, RUN_PREFIX, runSchema);
+            const annotations = parseRecords(records, ANNOTATION_PREFIX, annotationSchema);
             return {
-                settings: settings ?? defaultSettings,
-                runs: runs.filter((run) => run !== null),
-                annotations: annotations.filter((annotation) => annotation !== null),
+                data: {
+                    settings: parseSettings(records.get(SETTINGS_KEY), defaults.settings),
+                    syncRecord: parseSyncRecord(records.get(SYNC_KEY), defaults.syncRecord),
+                    runs: runs.values,
+                    annotations: annotations.values,
+                },
+                errors: [...errors, ...runs.errors, ...annotations.errors],
             };
         },
-        saveSettings(settings) {
-            return writeRecords([
-                [versionKey, FORMAT_VERSION],
-                [settingsKey, settings],
-            ]);
+        saveSettings: (settings) => saveRecords([[SETTINGS_KEY, settings]]),
+        saveSyncRecord: (syncRecord) => saveRecords([[SYNC_KEY, syncRecord]]),
+        saveAnnotation: (annotation) =>
+            saveRecords([[ANNOTATION_PREFIX + annotation.runId, annotation]]),
+        saveRuns: (runs) => saveRecords(runs.map((run) => [RUN_PREFIX + run.id, run])),
+        async removeRuns(runIds) {
+            await writePendingMigration();
+            await recordStore.removeRecords(runIds.map((id) => RUN_PREFIX + id));
         },
-        saveAnnotation(annotation) {
-            return writeRecords([[annotationPrefix + annotation.runId, annotation]]);
-        },
-        saveRuns(updates) {
-            const records: [string, unknown][] = [];
-            for (const { run, histogram } of updates) {
-                if (histogram) records.push([histogramPrefix + run.id, histogram]);
-                records.push([runPrefix + run.id, run]);
-            }
-            return writeRecords(records);
-        },
-        removeRuns(runIds) {
-            return store.multiRemove(
-                runIds.flatMap((id) => [runPrefix + id, histogramPrefix + id]),
-            );
-        },
-        loadHistograms(runIds) {
-            const keys = runIds.map((id) => histogramPrefix + id);
-            return readRecords(keys, histogramSchema);
-        },
-        saveWidgetSnapshot(snapshot) {
-            return writeRecords([[widgetSnapshotKey, snapshot]]);
-        },
+        saveWidgetSnapshot: (snapshot) => saveRecords([[WIDGET_SNAPSHOT_KEY, snapshot]]),
         async loadWidgetSnapshot() {
-            const [snapshot] = await readRecords([widgetSnapshotKey], widgetSnapshotSchema);
-            return snapshot;
+            const { records } = await recordStore.readRecords([WIDGET_SNAPSHOT_KEY]);
+            return widgetSnapshotSchema.safeParse(records.get(WIDGET_SNAPSHOT_KEY)).data ?? null;
         },
         async clearData() {
-            const keys = await store.getAllKeys();
-            await store.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+            await recordStore.removeRecords(await recordStore.listKeys());
+            pendingMigration = planMigration(new Map());
         },
     };
 }

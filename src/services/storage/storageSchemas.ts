@@ -1,83 +1,139 @@
 import * as z from "zod";
 
-import type { Run, RunAnnotation } from "@/src/types/runs.types";
+import type { RunAnnotation, StoredRun } from "@/src/types/runs.types";
 import type { Settings } from "@/src/types/settings.types";
+import type { SyncRecord } from "@/src/types/sync.types";
 import type { WidgetSnapshot } from "@/src/types/widgets.types";
-import type { HeartRateHistogram } from "@/src/types/zones.types";
+import type { MyZones } from "@/src/types/zones.types";
 import { isStrictlyAscending } from "@/src/utils/zones/zoneBounds";
 
-const number = z.number();
-const zoneValues = z
-    .tuple([number, number, number, number, number])
-    .refine((values) => Math.min(...values) >= 0);
-const zoneThresholds = z.tuple([number, number, number, number]).refine(isStrictlyAscending);
-const zoneBounds = z.tuple([number.nullable(), number, number, number, number, number.nullable()]);
-const targetModel = z.enum(["pyramidal", "polarized"]);
+const bpmSchema = z.number();
+const zoneValueSchema = z.number().nonnegative();
+const intervalSchema = z.object({ startMs: z.number(), endMs: z.number() });
+const targetModelSchema = z.enum(["pyramidal", "polarized"]);
+
+export const zoneValuesSchema = z.tuple([
+    zoneValueSchema,
+    zoneValueSchema,
+    zoneValueSchema,
+    zoneValueSchema,
+    zoneValueSchema,
+]);
+
+export const zoneBoundsSchema = z.tuple([
+    bpmSchema.nullable(),
+    bpmSchema,
+    bpmSchema,
+    bpmSchema,
+    bpmSchema,
+    bpmSchema.nullable(),
+]);
 
 // Validating every run is most of the launch time, so this schema is compiled.
-export const runSchema: z.ZodType<Run> = z.compile(
-    z.object({
+export const runSchema: z.ZodType<StoredRun> = z.compile(
+    intervalSchema.extend({
         id: z.string(),
-        startMs: number,
-        endMs: number,
-        durationSec: number,
-        distanceM: number.nullable(),
-        avgHr: number.nullable(),
-        heartRateSec: number,
-        zoneSec: zoneValues,
-        zoneBoundsBpm: zoneBounds.nullable(),
-        zoneBoundsSource: z.enum(["workout", "settings"]).nullable(),
-        hasZoneData: z.boolean(),
-        character: z.enum(["easy", "mixed", "moderate", "hard"]).nullable(),
-        hasReadError: z.boolean(),
-        importedAtMs: number,
+        sourceId: z.string(),
+        utcOffsetSec: z.number().nullable(),
+        durationSec: z.number(),
+        pauses: z.array(intervalSchema),
+        distanceM: z.number().nullable(),
+        avgHr: bpmSchema.nullable(),
+        zoneBoundsBpm: zoneBoundsSchema.nullable(),
+        heartRate: z.union([
+            z.object({
+                minBpm: z.int(),
+                durationsSec: z.array(z.number()),
+                estimatedSec: z.number(),
+                readingIntervalSec: z.number(),
+            }),
+            z.object({ fixedZoneSec: zoneValuesSchema }),
+        ]),
+        readStatus: z.enum(["complete", "provisional", "failed"]),
+        importGeneration: z.number(),
     }),
 );
 
-export const histogramSchema: z.ZodType<HeartRateHistogram> = z.object({
-    minBpm: z.int(),
-    durationsMs: z.array(number).nonempty(),
-});
-
-export const annotationSchema: z.ZodType<RunAnnotation> = z.object({
+export const annotationSchema: z.ZodType<RunAnnotation> = intervalSchema.extend({
     runId: z.string(),
-    startMs: number,
-    endMs: number,
     note: z.string(),
     excluded: z.boolean(),
-    updatedAtMs: number,
+    updatedAtMs: z.number(),
 });
 
 export const widgetSnapshotSchema: z.ZodType<WidgetSnapshot> = z.object({
     monthDaysRun: z.int().nonnegative(),
     monthDays: z.int().positive(),
-    monthEndMs: number,
-    weekZonePct: zoneValues,
+    monthEndMs: z.number(),
+    weekZonePct: zoneValuesSchema,
     weekVerdict: z.enum([
-        ...targetModel.options,
+        ...targetModelSchema.options,
         "tooLittleData",
         "topHeavy",
         "middleHeavy",
         "unbalanced",
     ]),
-    weekEndMs: number,
-    targetModel,
-    writtenAtMs: number,
+    weekEndMs: z.number(),
+    targetModel: targetModelSchema,
+    writtenAtMs: z.number(),
 });
 
-export function createSettingsSchema(defaults: Settings): z.ZodType<Settings> {
-    return z.object({
-        targetModel: targetModel.catch(defaults.targetModel),
+const myZonesSchema: z.ZodType<MyZones> = z.object({
+    input: z.discriminatedUnion("method", [
+        z.object({
+            method: z.literal("estimate"),
+            ageYears: z.number().nullable(),
+            maxBpm: bpmSchema.nullable(),
+            restingBpm: bpmSchema.nullable(),
+        }),
+        z.object({ method: z.literal("threshold"), thresholdBpm: bpmSchema }),
+        z.object({ method: z.literal("custom") }),
+    ]),
+    thresholdsBpm: z
+        .tuple([bpmSchema, bpmSchema, bpmSchema, bpmSchema])
+        .refine(isStrictlyAscending),
+    overridesRecordedBounds: z.boolean(),
+});
+
+export function parseSettings(record: unknown, defaults: Settings): Settings {
+    const schema = z.object({
+        targetModel: targetModelSchema.catch(defaults.targetModel),
         weekStart: z.enum(["mon", "sun"]).catch(defaults.weekStart),
-        fallbackZoneThresholdsBpm: zoneThresholds
-            .nullable()
-            .catch(defaults.fallbackZoneThresholdsBpm),
+        myZones: myZonesSchema.nullable().catch(defaults.myZones),
+        zoneCheckDismissed: z.boolean().catch(defaults.zoneCheckDismissed),
         diagnosticsEnabled: z.boolean().catch(defaults.diagnosticsEnabled),
         onboardingDone: z.boolean().catch(defaults.onboardingDone),
+    });
+    return schema.catch(defaults).parse(record);
+}
+
+export function parseSyncRecord(record: unknown, defaults: SyncRecord): SyncRecord {
+    const schema = z.object({
         healthAccess: z
             .enum(["granted", "denied", "unknown", "unavailable"])
             .catch(defaults.healthAccess),
-        lastSyncAtMs: number.nullable().catch(defaults.lastSyncAtMs),
-        reimportRequestedAtMs: number.nullable().catch(defaults.reimportRequestedAtMs),
+        readableSinceMs: z.number().nullable().catch(defaults.readableSinceMs),
+        lastSyncAtMs: z.number().nullable().catch(defaults.lastSyncAtMs),
+        lastListingAtMs: z.number().nullable().catch(defaults.lastListingAtMs),
+        importGeneration: z.int().catch(defaults.importGeneration),
+        isReimportPending: z.boolean().catch(defaults.isReimportPending),
     });
+    return schema.catch(defaults).parse(record);
+}
+
+/** Parses each record whose key starts with `keyPrefix`. An invalid one adds to `errors`. */
+export function parseRecords<Value>(
+    records: ReadonlyMap<string, unknown>,
+    keyPrefix: string,
+    schema: z.ZodType<Value>,
+): { values: Value[]; errors: unknown[] } {
+    const values: Value[] = [];
+    const errors: unknown[] = [];
+    records.forEach((record, key) => {
+        if (!key.startsWith(keyPrefix)) return;
+        const result = schema.safeParse(record);
+        if (result.success) values.push(result.data);
+        else errors.push(result.error);
+    });
+    return { values, errors };
 }

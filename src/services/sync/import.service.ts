@@ -6,21 +6,21 @@ import { createRunBatch } from "@/src/services/sync/runBatch";
 import type { SyncContext } from "@/src/services/sync/sync.types";
 import type { Workout } from "@/src/types/health.types";
 import { splitIntoChunks } from "@/src/utils/collections/arrays";
-import { buildRunUpdate, type WorkoutReadResult } from "@/src/utils/runs/runUpdate";
-import { isReadable, needsReimport } from "@/src/utils/sync/syncDecisions";
+import { buildStoredRun, type WorkoutRead } from "@/src/utils/sync/storedRun";
+import { isReadable } from "@/src/utils/sync/syncDecisions";
 
 // Also the number of runs whose samples are in memory at once.
 const MAX_CONCURRENT_READS = 4;
 
-function hasHeartRate({ histogram }: WorkoutReadResult): boolean {
-    return histogram.durationsMs.length > 0;
+function hasHeartRate({ heartRate }: WorkoutRead): boolean {
+    return heartRate.durationsSec.length > 0;
 }
 
 /** Reads `workouts` concurrently. Finished reads reach `onResult` even if another one rejects. */
 async function readWorkoutGroup(
     context: SyncContext,
     workouts: Workout[],
-    onResult: (result: WorkoutReadResult) => void,
+    onResult: (result: WorkoutRead) => void,
 ): Promise<void> {
     const reads = await Promise.allSettled(
         workouts.map((workout) => readWorkout(context.healthSource, workout)),
@@ -43,26 +43,19 @@ export async function importWorkouts(
     context: SyncContext,
     workouts: Workout[],
 ): Promise<{ newFailureCount: number }> {
-    const { settings, cachedRuns, signal } = context;
+    const { record, cachedRuns, signal } = context;
     const batch = createRunBatch(context.saveRuns);
     let completedCount = 0;
     let newFailureCount = 0;
 
-    function addResult(result: WorkoutReadResult): void {
+    function addResult(result: WorkoutRead): void {
         const cachedRun = cachedRuns.get(result.workout.id);
-        const update = buildRunUpdate(
-            result,
-            cachedRun,
-            settings.fallbackZoneThresholdsBpm,
-            Date.now(),
-        );
-        const isUnchanged =
-            cachedRun &&
-            !needsReimport(cachedRun, settings) &&
-            isEqual(cachedRun, { ...update.run, importedAtMs: cachedRun.importedAtMs });
-
-        if (!isUnchanged) batch.addUpdate(update);
-        if (result.hasReadError && !cachedRun?.hasReadError) newFailureCount++;
+        const run = buildStoredRun(result, cachedRun, {
+            readAtMs: Date.now(),
+            importGeneration: record.importGeneration,
+        });
+        if (!isEqual(cachedRun, run)) batch.addUpdate(run);
+        if (result.error && cachedRun?.readStatus !== "failed") newFailureCount++;
     }
 
     try {

@@ -1,30 +1,31 @@
 import { SyncError } from "@/src/services/sync/syncError";
 import type { HealthSource, Workout } from "@/src/types/health.types";
-import type { WorkoutReadResult } from "@/src/utils/runs/runUpdate";
+import { NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
 import { hasValidLength } from "@/src/utils/runs/workoutLimits";
+import type { WorkoutRead } from "@/src/utils/sync/storedRun";
 import { buildHeartRateHistogram } from "@/src/utils/zones/heartRateHistogram";
 import { normalizeHeartRateSamples } from "@/src/utils/zones/heartRateSamples";
 
 /** Rejects only with a `SyncError`. After any other error, it returns what was read before it. */
-export async function readWorkout(
-    source: HealthSource,
-    workout: Workout,
-): Promise<WorkoutReadResult> {
-    const result: WorkoutReadResult = {
+export async function readWorkout(source: HealthSource, workout: Workout): Promise<WorkoutRead> {
+    const result: WorkoutRead = {
         workout,
-        histogram: { minBpm: 0, durationsMs: [] },
+        heartRate: NO_HEART_RATE,
         distanceM: workout.distanceM,
-        hasReadError: false,
+        error: null,
     };
     if (!hasValidLength(workout)) return result;
 
     try {
         const samples = await source.listHeartRateSamples(workout.startMs, workout.endMs);
-        result.histogram = buildHeartRateHistogram(workout, normalizeHeartRateSamples(samples));
+        result.heartRate = {
+            ...NO_HEART_RATE,
+            ...buildHeartRateHistogram(workout, normalizeHeartRateSamples(samples)),
+        };
         result.distanceM ??= await source.getDistanceM(workout);
     } catch (error) {
         if (error instanceof SyncError) throw error;
-        result.hasReadError = true;
+        result.error = error instanceof Error ? error : new Error(String(error));
     }
     return result;
 }

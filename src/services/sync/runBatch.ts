@@ -1,4 +1,4 @@
-import type { RunUpdate } from "@/src/types/runs.types";
+import type { StoredRun } from "@/src/types/runs.types";
 
 // The first batch is small so that Balance appears early. Later batches are timed, because the
 // cost of a write and of the render that follows it grows with the size of the cache.
@@ -6,13 +6,13 @@ const FIRST_BATCH_SIZE = 20;
 const FLUSH_INTERVAL_MS = 1000;
 
 type RunBatch = {
-    addUpdate(update: RunUpdate): void;
+    addUpdate(update: StoredRun): void;
     isFlushDue(): boolean;
     flushUpdates(): Promise<void>;
 };
 
-export function createRunBatch(saveRuns: (updates: RunUpdate[]) => Promise<void>): RunBatch {
-    const updates: RunUpdate[] = [];
+export function createRunBatch(saveRuns: (updates: StoredRun[]) => Promise<void>): RunBatch {
+    const updates: StoredRun[] = [];
     let maxSize = FIRST_BATCH_SIZE;
     let flushedAtMs = Date.now();
 

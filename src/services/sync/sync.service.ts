@@ -12,19 +12,19 @@ import {
 
 /** Brings the run cache up to date with the health store. Never rejects. */
 export async function syncRuns(context: SyncContext): Promise<SyncOutcome> {
-    const { healthSource, settings, cachedRuns } = context;
+    const { healthSource, record, cachedRuns } = context;
     try {
         const accessBefore = await requireAccess(context);
         const workoutIds = await healthSource.listWorkoutIds();
 
-        const sinceMs = getListingStartMs(settings, cachedRuns.values());
+        const sinceMs = getListingStartMs(record, cachedRuns.values());
         let workouts = await healthSource.listRunningWorkouts(sinceMs);
         if (sinceMs !== null && hasUnlistedWorkout(workoutIds, workouts, cachedRuns)) {
             workouts = await healthSource.listRunningWorkouts(null);
         }
         const accessAfter = await requireAccess(context);
 
-        const workoutsToRead = selectWorkoutsToRead(workouts, cachedRuns, settings);
+        const workoutsToRead = selectWorkoutsToRead(workouts, cachedRuns, record);
         const { newFailureCount } = await importWorkouts(context, workoutsToRead);
 
         // Removal comes last, so that a run that returned under a new id is never absent.
@@ -36,8 +36,8 @@ export async function syncRuns(context: SyncContext): Promise<SyncOutcome> {
         );
         if (deletedIds.length > 0) await context.removeRuns(deletedIds);
 
-        return newFailureCount === 0 ? "success" : "read";
+        return newFailureCount === 0 ? "success" : "readFailed";
     } catch (error) {
-        return error instanceof SyncError ? error.outcome : "read";
+        return error instanceof SyncError ? error.outcome : "readFailed";
     }
 }

@@ -11,14 +11,16 @@ test.each([
     [350, [400, 300, 200, 100, 0]],
     [14_000, [16_000, 12_000, 8000, 4000, 0]],
 ])("a largest bar of %d minutes gives the ticks %j", (minutes, expected) => {
-    const runLog = buildTestRunLog([buildRun("2027-01-12", [minutes, 0, 0, 0, 0])]);
+    const runLog = buildTestRunLog([
+        buildRun("2027-01-12", { zoneMinutes: [minutes, 0, 0, 0, 0] }),
+    ]);
     expect(buildVolumeAxis(runLog, VISIBLE_PERIODS).ticksMinutes).toEqual(expected);
 });
 
 test("a 24-hour run outside the visible periods does not change the scale", () => {
     const runLog = buildTestRunLog([
-        buildRun("2026-10-03", [1440, 0, 0, 0, 0]),
-        buildRun("2027-01-12", [60, 0, 0, 0, 0]),
+        buildRun("2026-10-03", { zoneMinutes: [1440, 0, 0, 0, 0] }),
+        buildRun("2027-01-12", { zoneMinutes: [60, 0, 0, 0, 0] }),
     ]);
     expect(buildVolumeAxis(runLog, VISIBLE_PERIODS).maxMinutes).toBe(60);
 });

@@ -1,4 +1,4 @@
-import type { ZoneBounds, ZoneIndex, ZoneValues } from "@/src/types/zones.types";
+import type { ZoneIndex, ZoneThresholds, ZoneValues } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatZoneName } from "@/src/utils/format/labels";
 import { formatSpokenMinutes } from "@/src/utils/format/quantities";
@@ -27,10 +27,8 @@ export function formatSpokenZone(
 }
 
 /** "120–139 bpm", "under 120 bpm", "180 bpm and up" */
-export function formatZoneRange(zoneIndex: ZoneIndex, boundsBpm: ZoneBounds): string {
-    const lowerBpm = boundsBpm[zoneIndex];
-    const nextBpm = boundsBpm[zoneIndex + 1];
-    if (nextBpm === null) return `${lowerBpm} bpm and up`;
-    if (lowerBpm === null) return `under ${nextBpm} bpm`;
-    return `${lowerBpm}–${zoneIndex === 4 ? nextBpm : nextBpm - 1} bpm`;
+export function formatZoneRange(zoneIndex: ZoneIndex, thresholdsBpm: ZoneThresholds): string {
+    if (zoneIndex === 0) return `under ${thresholdsBpm[0]} bpm`;
+    if (zoneIndex === 4) return `${thresholdsBpm[3]} bpm and up`;
+    return `${thresholdsBpm[zoneIndex - 1]}–${thresholdsBpm[zoneIndex] - 1} bpm`;
 }

@@ -1,17 +1,17 @@
-import type { PeriodSummary, Run } from "@/src/types/runs.types";
+import type { PeriodSummary, ZonedRun } from "@/src/types/runs.types";
 import type { Period } from "@/src/types/time.types";
 import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime, getPeriod } from "@/src/utils/periods/periods";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 import { findLatestEntry, isCounted, listEntries } from "@/src/utils/runs/runQueries";
-import { needsFallbackZones } from "@/src/utils/runs/runZones";
+import { needsMyZones } from "@/src/utils/runs/runZones";
 import { selectZone3Sources } from "@/src/utils/runs/zone3Sources";
 import { exceedsZone3Limit } from "@/src/utils/zones/verdict";
 
 type Balance = {
     summary: PeriodSummary;
     hasDriftWarning: boolean;
-    zone3Sources: Run[];
+    zone3Sources: ZonedRun[];
     /** Runs that My zones would bring in: in the period, or in all history while no run counts. */
     missingZonesCount: number;
     /** The latest period of the same granularity that has a counted run. */
@@ -33,7 +33,7 @@ export function buildBalance(
         (entry) => isCounted(entry) && entry.run.startMs < currentEndMs,
     );
     const entriesMissingZones = (latestEntry ? entries : runLog).filter(
-        ({ run, excluded }) => !excluded && needsFallbackZones(run),
+        ({ run, excluded }) => !excluded && needsMyZones(run),
     );
 
     return {

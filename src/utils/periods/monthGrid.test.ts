@@ -1,12 +1,6 @@
 import { buildMonthGrid } from "@/src/utils/periods/monthGrid";
 import { getPeriod } from "@/src/utils/periods/periods";
-import {
-    buildAnnotation,
-    buildTestRunLog,
-    buildRun,
-    buildRunWithoutZones,
-    parseTime,
-} from "@/tests/support/builders";
+import { buildAnnotation, buildTestRunLog, buildRun, parseTime } from "@/tests/support/builders";
 
 function buildGrid(date, weekStart, runLog = []) {
     const todayMs = parseTime(date);
@@ -37,8 +31,8 @@ test("the end of daylight saving time repeats no day", () => {
 
 describe("the status of a day", () => {
     const easyRun = buildRun("2027-01-14T06:00");
-    const hardRun = buildRun("2027-01-14T08:00", [10, 10, 0, 10, 0]);
-    const runWithoutZones = buildRunWithoutZones("2027-01-14T10:00");
+    const hardRun = buildRun("2027-01-14T08:00", { zoneMinutes: [10, 10, 0, 10, 0] });
+    const runWithoutZones = buildRun("2027-01-14T10:00", { zoneBoundsBpm: null });
 
     test.each([
         ["rest", [], []],

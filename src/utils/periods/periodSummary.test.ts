@@ -8,7 +8,6 @@ import {
     buildAnnotation,
     buildTestRunLog,
     buildRun,
-    buildRunWithoutZones,
     HOUR_MS,
     NOW_MS,
     parseTime,
@@ -19,10 +18,10 @@ const WEEK = getPeriod(NOW_MS, "week", "mon");
 const excludedRun = buildRun("2027-01-12T08:00");
 const mixedRunLog = buildTestRunLog(
     [
-        buildRun("2027-01-11T08:00", [10, 5, 0, 0, 0]),
-        buildRun("2027-01-11T18:00", [10, 0, 3, 2, 1]),
+        buildRun("2027-01-11T08:00", { zoneMinutes: [10, 5, 0, 0, 0] }),
+        buildRun("2027-01-11T18:00", { zoneMinutes: [10, 0, 3, 2, 1] }),
         excludedRun,
-        buildRunWithoutZones("2027-01-13T08:00"),
+        buildRun("2027-01-13T08:00", { zoneBoundsBpm: null }),
     ],
     [buildAnnotation(excludedRun, { excluded: true })],
 );
@@ -57,7 +56,9 @@ test.each(["week", "month", "year"])("days sum to their %s", (granularity) => {
     const zoneMinutes = fc.array(fc.nat(40), { minLength: 5, maxLength: 5 });
     const run = fc
         .tuple(offsetHours, zoneMinutes)
-        .map(([hours, minutes]) => buildRun(period.startMs + hours * HOUR_MS, minutes));
+        .map(([hours, minutes]) =>
+            buildRun(period.startMs + hours * HOUR_MS, { zoneMinutes: minutes }),
+        );
 
     const property = fc.property(fc.array(run), (runs) => {
         const runLog = buildTestRunLog(runs);

@@ -10,7 +10,8 @@ const STATUS_PRECEDENCE: readonly DayStatus[] = [
 ];
 
 export function getEntryStatus({ run, excluded }: RunEntry): DayStatus {
-    return excluded ? "excluded" : (run.character ?? "noZoneData");
+    if (excluded) return "excluded";
+    return run.hasZoneData ? run.character : "noZoneData";
 }
 
 /** A day takes the character of its hardest counted run. */

@@ -1,11 +1,11 @@
 import type { Run, RunEntry } from "@/src/types/runs.types";
-import { sumValues } from "@/src/utils/collections/arrays";
 import { overlapsHalfOfLonger, overlapsHalfOfShorter } from "@/src/utils/periods/intervals";
 import { hasValidLength } from "@/src/utils/runs/workoutLimits";
 
 /** Zone time, weighted 10% higher where the bounds were recorded with the workout. */
 function getRankScore(run: Run): number {
-    return sumValues(run.zoneSec) * (run.zoneBoundsSource === "workout" ? 11 : 10);
+    if (!run.hasZoneData) return 0;
+    return run.heartRateSec * (run.zoneBoundsBpm ? 11 : 10);
 }
 
 // Heart rate time and duration order runs without zone data, whose scores are all 0.

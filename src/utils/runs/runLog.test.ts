@@ -1,12 +1,7 @@
-import {
-    buildAnnotation,
-    buildTestRunLog,
-    buildRun,
-    buildRunWithoutZones,
-} from "@/tests/support/builders";
+import { buildAnnotation, buildTestRunLog, buildMyZones, buildRun } from "@/tests/support/builders";
 
 function buildRunAt(id, time, minutes, overrides = {}) {
-    return buildRun(`2027-01-12T${time}`, [minutes, 0, 0, 0, 0], { id, ...overrides });
+    return buildRun(`2027-01-12T${time}`, { zoneMinutes: [minutes, 0, 0, 0, 0], id, ...overrides });
 }
 
 function listIds(runs, annotations) {
@@ -40,7 +35,8 @@ describe("duplicates", () => {
         "60 min with recorded bounds against %i min with fallback bounds keeps the %s run",
         (minutes, expected) => {
             const fallbackRun = buildRunAt("fallback", "08:00", minutes, {
-                zoneBoundsSource: "settings",
+                zoneBoundsBpm: null,
+                myZones: buildMyZones([120, 140, 160, 180]),
             });
             expect(listIds([buildRunAt("recorded", "08:00", 60), fallbackRun])).toEqual([expected]);
         },
@@ -56,8 +52,16 @@ describe("duplicates", () => {
     });
 
     test("a fragment does not hide the full run when neither has zone data", () => {
-        const fragment = buildRunWithoutZones("2027-01-12T08:00", 5, { id: "a" });
-        const fullRun = buildRunWithoutZones("2027-01-12T08:00", 60, { id: "b" });
+        const fragment = buildRun("2027-01-12T08:00", {
+            zoneMinutes: [5, 0, 0, 0, 0],
+            zoneBoundsBpm: null,
+            id: "a",
+        });
+        const fullRun = buildRun("2027-01-12T08:00", {
+            zoneMinutes: [60, 0, 0, 0, 0],
+            zoneBoundsBpm: null,
+            id: "b",
+        });
         expect(listIds([fragment, fullRun])).toEqual(["b"]);
     });
 
@@ -79,8 +83,16 @@ describe("duplicates", () => {
     });
 
     test("a workout longer than 7 days hides no run", () => {
-        const oversized = buildRunWithoutZones("2027-01-01T08:00", 20 * 24 * 60, { id: "a" });
-        const run = buildRunWithoutZones("2027-01-12T08:00", 30, { id: "b" });
+        const oversized = buildRun("2027-01-01T08:00", {
+            zoneMinutes: [20 * 24 * 60, 0, 0, 0, 0],
+            zoneBoundsBpm: null,
+            id: "a",
+        });
+        const run = buildRun("2027-01-12T08:00", {
+            zoneMinutes: [30, 0, 0, 0, 0],
+            zoneBoundsBpm: null,
+            id: "b",
+        });
         expect(listIds([oversized, run])).toEqual(["a", "b"]);
     });
 });

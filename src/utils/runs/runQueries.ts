@@ -1,4 +1,4 @@
-import type { RunEntry, RunLog } from "@/src/types/runs.types";
+import type { CountedEntry, RunEntry, RunLog } from "@/src/types/runs.types";
 import type { TimeInterval } from "@/src/types/time.types";
 
 /** Binary search for the index of the first entry that starts at or after `timeMs`. */
@@ -31,7 +31,6 @@ export function findLatestEntry(
     return null;
 }
 
-/** Totals, shapes and day colours use counted runs only. */
-export function isCounted({ run, excluded }: RunEntry): boolean {
-    return run.hasZoneData && !excluded;
+export function isCounted(entry: RunEntry): entry is CountedEntry {
+    return entry.run.hasZoneData && !entry.excluded;
 }

@@ -1,48 +1,49 @@
-import type { Run, RunZones, ZoneBoundsSource } from "@/src/types/runs.types";
-import type { HeartRateHistogram, ZoneBounds, ZoneThresholds } from "@/src/types/zones.types";
+import type { Run, RunZones, StoredRun } from "@/src/types/runs.types";
+import type { MyZones, ZoneBounds } from "@/src/types/zones.types";
+import {
+    getHeartRateSec,
+    hasEnoughHeartRate,
+    isHistogram,
+} from "@/src/utils/heartRate/heartRateTime";
 import { getRunCharacter } from "@/src/utils/runs/runCharacter";
-import { getHistogramSec } from "@/src/utils/zones/heartRateHistogram";
+import { getOpenBounds, getZoneThresholds } from "@/src/utils/zones/zoneBounds";
 import { computeZoneSec } from "@/src/utils/zones/zoneTime";
 
-const MIN_HEART_RATE_SEC = 60;
+const NO_ZONES = { hasZoneData: false } as const;
 
-const NO_ZONES: RunZones = {
-    zoneSec: [0, 0, 0, 0, 0],
-    zoneBoundsBpm: null,
-    zoneBoundsSource: null,
-    hasZoneData: false,
-    character: null,
-};
-
-function classifyHistogram(
-    histogram: HeartRateHistogram,
-    zoneBoundsBpm: ZoneBounds,
-    zoneBoundsSource: ZoneBoundsSource,
+function applyBounds(
+    { heartRate }: StoredRun,
+    boundsBpm: ZoneBounds,
+    thresholdSource: RunZones["thresholdSource"],
 ): RunZones {
-    const zoneSec = computeZoneSec(histogram, zoneBoundsBpm);
-    const character = getRunCharacter(zoneSec);
-    return { zoneSec, zoneBoundsBpm, zoneBoundsSource, hasZoneData: true, character };
+    const zoneSec = isHistogram(heartRate)
+        ? computeZoneSec(heartRate, boundsBpm)
+        : heartRate.fixedZoneSec;
+    return {
+        hasZoneData: true,
+        zoneSec,
+        thresholdsBpm: getZoneThresholds(boundsBpm),
+        thresholdSource,
+        character: getRunCharacter(zoneSec),
+    };
 }
 
-/** `recordedBounds` take precedence over `fallbackThresholds`. */
-export function computeRunZones(
-    histogram: HeartRateHistogram,
-    recordedBounds: ZoneBounds | null,
-    fallbackThresholds: ZoneThresholds | null,
-): RunZones {
-    if (getHistogramSec(histogram) < MIN_HEART_RATE_SEC) return NO_ZONES;
-    if (recordedBounds) return classifyHistogram(histogram, recordedBounds, "workout");
-    if (!fallbackThresholds) return NO_ZONES;
-    return classifyHistogram(histogram, [null, ...fallbackThresholds, null], "settings");
+function computeRunZones(run: StoredRun, myZones: MyZones | null): RunZones | typeof NO_ZONES {
+    const usesMyZones =
+        myZones !== null &&
+        isHistogram(run.heartRate) &&
+        (myZones.overridesRecordedBounds || run.zoneBoundsBpm === null);
+    if (usesMyZones) return applyBounds(run, getOpenBounds(myZones.thresholdsBpm), "myZones");
+    return run.zoneBoundsBpm ? applyBounds(run, run.zoneBoundsBpm, "workout") : NO_ZONES;
+}
+
+export function deriveRun(run: StoredRun, myZones: MyZones | null): Run {
+    const heartRateSec = getHeartRateSec(run.heartRate);
+    const hasHeartRate = hasEnoughHeartRate(run.heartRate, heartRateSec);
+    return { ...run, heartRateSec, ...(hasHeartRate ? computeRunZones(run, myZones) : NO_ZONES) };
 }
 
 /** Whether `run` lacks zone data only because it has no bounds. */
-export function needsFallbackZones(run: Run): boolean {
-    return !run.hasZoneData && run.heartRateSec >= MIN_HEART_RATE_SEC;
-}
-
-/** Whether `run` has no recorded bounds and was computed with other values than `thresholds`. */
-export function hasStaleFallbackZones(run: Run, thresholds: ZoneThresholds | null): boolean {
-    if (run.zoneBoundsSource !== "settings") return thresholds !== null && needsFallbackZones(run);
-    return !thresholds?.every((bpm, index) => bpm === run.zoneBoundsBpm?.[index + 1]);
+export function needsMyZones(run: Run): boolean {
+    return !run.hasZoneData && hasEnoughHeartRate(run.heartRate, run.heartRateSec);
 }

@@ -8,7 +8,7 @@ const EASY = [20, 30, 0, 0, 0];
 /** Returns the Zone 3 minutes of the runs that are selected from `zoneMinutesByRun`. */
 function selectSourceMinutes(zoneMinutesByRun) {
     const runs = zoneMinutesByRun.map((zoneMinutes, index) =>
-        buildRun(index * DAY_MS, zoneMinutes),
+        buildRun(index * DAY_MS, { zoneMinutes }),
     );
     const { zoneSec } = summarizePeriod(buildTestRunLog(runs), { startMs: 0, endMs: Infinity });
     return selectZone3Sources(runs, zoneSec).map((run) => run.zoneSec[2] / 60);

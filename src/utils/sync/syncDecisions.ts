@@ -1,21 +1,26 @@
 import { millisecondsInWeek } from "date-fns/constants";
 
 import type { HealthAccess, Workout } from "@/src/types/health.types";
-import type { Run } from "@/src/types/runs.types";
-import type { Settings } from "@/src/types/settings.types";
+import type { StoredRun } from "@/src/types/runs.types";
+import type { SyncRecord } from "@/src/types/sync.types";
 import type { TimeInterval } from "@/src/types/time.types";
+import { getHeartRateSec } from "@/src/utils/heartRate/heartRateTime";
 import { hasLowCoverage } from "@/src/utils/runs/coverage";
 
 // Watches deliver workouts late, and heart rate often arrives after its workout.
 const LATE_DATA_WINDOW_MS = millisecondsInWeek;
 
 /** Returns the start of the range to list, or `null` for all history. */
-export function getListingStartMs(settings: Settings, cachedRuns: Iterable<Run>): number | null {
-    if (settings.lastSyncAtMs === null || settings.reimportRequestedAtMs !== null) return null;
+export function getListingStartMs(
+    record: SyncRecord,
+    cachedRuns: Iterable<StoredRun>,
+): number | null {
+    if (record.lastSyncAtMs === null || record.isReimportPending) return null;
 
-    let startMs = settings.lastSyncAtMs - LATE_DATA_WINDOW_MS;
+    let startMs = record.lastSyncAtMs - LATE_DATA_WINDOW_MS;
     for (const run of cachedRuns) {
-        if (run.hasReadError) startMs = Math.min(startMs, run.startMs);
+        if (run.readStatus === "failed" || run.importGeneration !== record.importGeneration)
+            startMs = Math.min(startMs, run.startMs);
     }
     return startMs;
 }
@@ -24,17 +29,13 @@ export function getListingStartMs(settings: Settings, cachedRuns: Iterable<Run>)
 export function hasUnlistedWorkout(
     workoutIds: string[],
     listedWorkouts: Workout[],
-    cachedRuns: ReadonlyMap<string, Run>,
+    cachedRuns: ReadonlyMap<string, StoredRun>,
 ): boolean {
     const listedIds = new Set(listedWorkouts.map((workout) => workout.id));
     return workoutIds.some((id) => !cachedRuns.has(id) && !listedIds.has(id));
 }
 
-export function needsReimport(run: Run, { reimportRequestedAtMs }: Settings): boolean {
-    return reimportRequestedAtMs !== null && run.importedAtMs < reimportRequestedAtMs;
-}
-
-function hasChangedTiming(workout: Workout, run: Run): boolean {
+function hasChangedTiming(workout: Workout, run: StoredRun): boolean {
     return (
         workout.startMs !== run.startMs ||
         workout.endMs !== run.endMs ||
@@ -42,29 +43,33 @@ function hasChangedTiming(workout: Workout, run: Run): boolean {
     );
 }
 
-function mayHaveLateHeartRate(run: Run, { lastSyncAtMs }: Settings): boolean {
-    const isRecent = run.startMs >= (lastSyncAtMs ?? run.importedAtMs) - LATE_DATA_WINDOW_MS;
-    return isRecent && hasLowCoverage(run.heartRateSec, run.durationSec);
+function mayHaveLateHeartRate(run: StoredRun, { lastSyncAtMs }: SyncRecord): boolean {
+    const isRecent = run.startMs >= (lastSyncAtMs ?? Infinity) - LATE_DATA_WINDOW_MS;
+    return isRecent && hasLowCoverage(getHeartRateSec(run.heartRate), run.durationSec);
 }
 
-function needsRead(workout: Workout, cachedRun: Run | undefined, settings: Settings): boolean {
+function needsRead(
+    workout: Workout,
+    cachedRun: StoredRun | undefined,
+    record: SyncRecord,
+): boolean {
     return (
         !cachedRun ||
-        cachedRun.hasReadError ||
-        needsReimport(cachedRun, settings) ||
+        cachedRun.readStatus === "failed" ||
+        cachedRun.importGeneration !== record.importGeneration ||
         hasChangedTiming(workout, cachedRun) ||
-        mayHaveLateHeartRate(cachedRun, settings)
+        mayHaveLateHeartRate(cachedRun, record)
     );
 }
 
 /** Returns the workouts whose heart rate must be read, newest first. */
 export function selectWorkoutsToRead(
     workouts: Workout[],
-    cachedRuns: ReadonlyMap<string, Run>,
-    settings: Settings,
+    cachedRuns: ReadonlyMap<string, StoredRun>,
+    record: SyncRecord,
 ): Workout[] {
     return workouts
-        .filter((workout) => needsRead(workout, cachedRuns.get(workout.id), settings))
+        .filter((workout) => needsRead(workout, cachedRuns.get(workout.id), record))
         .sort((first, second) => second.startMs - first.startMs);
 }
 
@@ -77,7 +82,7 @@ export function isReadable({ startMs }: TimeInterval, access: HealthAccess): boo
  * if it was readable both before and after `workoutIds` was listed.
  */
 export function selectDeletedRunIds(
-    cachedRuns: Iterable<Run>,
+    cachedRuns: Iterable<StoredRun>,
     workoutIds: string[],
     accessBefore: HealthAccess,
     accessAfter: HealthAccess,

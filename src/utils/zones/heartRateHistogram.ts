@@ -1,4 +1,4 @@
-import type { HeartRateSample, Workout } from "@/src/types/health.types";
+import type { HeartRateSample, WorkoutTiming } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
 import type { HeartRateHistogram } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
@@ -6,20 +6,33 @@ import { MAX_VALID_BPM } from "@/src/utils/zones/heartRateSamples";
 
 export const MAX_SAMPLE_WEIGHT_MS = 10_000;
 
-type WorkoutTiming = Pick<Workout, "startMs" | "endMs" | "pauses">;
-
-function listActiveIntervals({ startMs, endMs, pauses }: WorkoutTiming): TimeInterval[] {
+/** Returns the parts of the workout between its pauses, in ascending order. */
+export function listActiveIntervals({ startMs, endMs, pauses }: WorkoutTiming): TimeInterval[] {
     const startsMs = [startMs, ...pauses.map((pause) => pause.endMs)];
     const endsMs = [...pauses.map((pause) => pause.startMs), endMs];
     return startsMs.map((_, index) => ({ startMs: startsMs[index], endMs: endsMs[index] }));
 }
 
-function trimHistogram(durationMsByBpm: number[]): HeartRateHistogram {
-    let minBpm = 0;
-    let maxBpm = durationMsByBpm.length - 1;
-    while (maxBpm >= 0 && durationMsByBpm[maxBpm] === 0) maxBpm--;
-    while (minBpm < maxBpm && durationMsByBpm[minBpm] === 0) minBpm++;
-    return { minBpm, durationsMs: durationMsByBpm.slice(minBpm, maxBpm + 1) };
+/**
+ * Converts the milliseconds at each bpm from `firstBpm` to whole seconds, without empty ends.
+ * Rounding is cumulative, so the time below any bpm is within half a second of its exact value.
+ */
+export function roundHistogram(firstBpm: number, durationsMs: number[]): HeartRateHistogram {
+    let startIndex = 0;
+    let endIndex = durationsMs.length;
+    while (endIndex > 0 && durationsMs[endIndex - 1] === 0) endIndex--;
+    while (startIndex < endIndex && durationsMs[startIndex] === 0) startIndex++;
+
+    const durationsSec: number[] = [];
+    let totalMs = 0;
+    let previousTotalSec = 0;
+    for (let index = startIndex; index < endIndex; index++) {
+        totalMs += durationsMs[index];
+        const totalSec = Math.round(totalMs / 1000);
+        durationsSec.push(totalSec - previousTotalSec);
+        previousTotalSec = totalSec;
+    }
+    return { minBpm: firstBpm + startIndex, durationsSec };
 }
 
 /**
@@ -31,6 +44,8 @@ export function buildHeartRateHistogram(
     normalizedSamples: readonly HeartRateSample[],
 ): HeartRateHistogram {
     const durationMsByBpm = new Array<number>(MAX_VALID_BPM + 1).fill(0);
+    // An interpreter reads a local variable faster than a module constant.
+    const maxWeightMs = MAX_SAMPLE_WEIGHT_MS;
 
     // In reverse order, the end of each weight is already known when its sample is visited.
     let index = normalizedSamples.length - 1;
@@ -42,20 +57,16 @@ export function buildHeartRateHistogram(
             if (timestampMs >= endMs) continue;
 
             const gapMs = weightEndMs - timestampMs;
-            durationMsByBpm[bpm] += gapMs < MAX_SAMPLE_WEIGHT_MS ? gapMs : MAX_SAMPLE_WEIGHT_MS;
+            durationMsByBpm[bpm] += gapMs < maxWeightMs ? gapMs : maxWeightMs;
             weightEndMs = timestampMs;
         }
     }
-    return trimHistogram(durationMsByBpm);
-}
-
-export function getHistogramSec({ durationsMs }: HeartRateHistogram): number {
-    return Math.round(sumValues(durationsMs) / 1000);
+    return roundHistogram(0, durationMsByBpm);
 }
 
 /** Returns the time-weighted mean, or `null` for an empty histogram. */
-export function getMeanBpm({ minBpm, durationsMs }: HeartRateHistogram): number | null {
-    if (durationsMs.length === 0) return null;
-    const weightedOffset = sumValues(durationsMs.map((durationMs, index) => durationMs * index));
-    return minBpm + weightedOffset / sumValues(durationsMs);
+export function getMeanBpm({ minBpm, durationsSec }: HeartRateHistogram): number | null {
+    const totalSec = sumValues(durationsSec);
+    if (totalSec === 0) return null;
+    return minBpm + sumValues(durationsSec.map((seconds, index) => seconds * index)) / totalSec;
 }

@@ -4,8 +4,12 @@ export function isStrictlyAscending(values: readonly number[]): boolean {
     return values.every((value, index) => index === 0 || value > values[index - 1]);
 }
 
-export function getZoneThresholds([, zone2, zone3, zone4, zone5]: ZoneBounds): ZoneThresholds {
-    return [zone2, zone3, zone4, zone5];
+export function getZoneThresholds(boundsBpm: ZoneBounds): ZoneThresholds {
+    return [boundsBpm[1], boundsBpm[2], boundsBpm[3], boundsBpm[4]];
+}
+
+export function getOpenBounds(thresholdsBpm: ZoneThresholds): ZoneBounds {
+    return [null, ...thresholdsBpm, null];
 }
 
 /**

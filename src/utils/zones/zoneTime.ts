@@ -1,24 +1,32 @@
 import type { HeartRateHistogram, ZoneBounds, ZoneValues } from "@/src/types/zones.types";
-import { mapZones } from "@/src/utils/zones/zoneValues";
+
+/** Returns the seconds from `startBpm` up to, and without, `endBpm`. */
+function sumBpmRange(
+    { minBpm, durationsSec }: HeartRateHistogram,
+    startBpm: number,
+    endBpm: number,
+): number {
+    const endIndex = Math.min(endBpm - minBpm, durationsSec.length);
+    let totalSec = 0;
+    for (let index = Math.max(startBpm - minBpm, 0); index < endIndex; index++) {
+        totalSec += durationsSec[index];
+    }
+    return totalSec;
+}
 
 /**
- * Returns whole seconds per zone. Lower bounds are inclusive; time below Zone 1 counts as Zone 1,
- * and time above Zone 5 as Zone 5. Rounding is cumulative, so the sum equals the rounded total.
+ * Returns the seconds per zone. Bounds are whole bpm, and lower bounds are inclusive.
+ * Time below Zone 1 counts as Zone 1, and time above Zone 5 as Zone 5.
  */
 export function computeZoneSec(
-    { minBpm, durationsMs }: HeartRateHistogram,
+    histogram: HeartRateHistogram,
     zoneBoundsBpm: ZoneBounds,
 ): ZoneValues {
-    const [, zone2Bpm, zone3Bpm, zone4Bpm, zone5Bpm] = zoneBoundsBpm;
-    const upperBoundsBpm = [zone2Bpm, zone3Bpm, zone4Bpm, zone5Bpm, Infinity];
-
-    const cumulativeSec = [0];
-    let cumulativeMs = 0;
-    let index = 0;
-    for (const upperBoundBpm of upperBoundsBpm) {
-        const endIndex = Math.min(upperBoundBpm - minBpm, durationsMs.length);
-        for (; index < endIndex; index++) cumulativeMs += durationsMs[index];
-        cumulativeSec.push(Math.round(cumulativeMs / 1000));
-    }
-    return mapZones((zoneIndex) => cumulativeSec[zoneIndex + 1] - cumulativeSec[zoneIndex]);
+    return [
+        sumBpmRange(histogram, 0, zoneBoundsBpm[1]),
+        sumBpmRange(histogram, zoneBoundsBpm[1], zoneBoundsBpm[2]),
+        sumBpmRange(histogram, zoneBoundsBpm[2], zoneBoundsBpm[3]),
+        sumBpmRange(histogram, zoneBoundsBpm[3], zoneBoundsBpm[4]),
+        sumBpmRange(histogram, zoneBoundsBpm[4], Infinity),
+    ];
 }

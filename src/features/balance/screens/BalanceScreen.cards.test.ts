@@ -9,8 +9,8 @@ const DRIFT_WARNING = "Easy runs may be drifting into Zone 3";
 describe("a Middle-heavy week of 15/45/35/3/0 minutes", () => {
     beforeEach(() =>
         renderOnboardedApp([
-            buildRecording("2027-01-11T08:00", [10, 25, 10, 0, 0]),
-            buildRecording("2027-01-12T08:00", [5, 20, 25, 3, 0]),
+            buildRecording("2027-01-11T08:00", { zoneMinutes: [10, 25, 10, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [5, 20, 25, 3, 0] }),
         ]),
     );
 
@@ -62,7 +62,11 @@ describe("a Middle-heavy week of 15/45/35/3/0 minutes", () => {
 });
 
 describe("a week with the ideal shape", () => {
-    beforeEach(() => renderOnboardedApp([buildRecording("2027-01-12T08:00", [50, 30, 12, 5, 3])]));
+    beforeEach(() =>
+        renderOnboardedApp([
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [50, 30, 12, 5, 3] }),
+        ]),
+    );
 
     test("the verdict matches the target", () => {
         expect(screen.getByLabelText("Verdict: Pyramidal, matches your target")).toBeVisible();
@@ -80,8 +84,8 @@ describe("a week with the ideal shape", () => {
 
 test("a past Middle-heavy week has no drift warning", async () => {
     await renderOnboardedApp([
-        buildRecording("2027-01-05T08:00", [10, 10, 20, 0, 0]),
-        buildRecording("2027-01-12T08:00", [10, 10, 20, 0, 0]),
+        buildRecording("2027-01-05T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
+        buildRecording("2027-01-12T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
     ]);
     await pressElement(screen.getByLabelText("Previous week"));
     expect(screen.queryByText(DRIFT_WARNING)).toBeNull();
@@ -89,8 +93,8 @@ test("a past Middle-heavy week has no drift warning", async () => {
 
 test("the summary names what the totals omit", async () => {
     await renderOnboardedApp([
-        buildRecording("2027-01-11T08:00", [31, 0, 0, 0, 0], { durationSec: 3000 }),
-        buildRecording("2027-01-12T08:00", undefined, { zoneBoundsBpm: null }),
+        buildRecording("2027-01-11T08:00", { zoneMinutes: [31, 0, 0, 0, 0], durationSec: 3000 }),
+        buildRecording("2027-01-12T08:00", { zoneBoundsBpm: null }),
     ]);
     expect(screen.getByText("1 without zone data, 62% heart rate coverage")).toBeVisible();
 });

@@ -5,9 +5,9 @@ import { pressButton, pressElement, renderOnboardedApp } from "@/tests/support/r
 import { changeAppState } from "@/tests/support/systemEvents";
 
 const RECORDINGS = [
-    buildRecording("2026-12-29T08:00", [29, 0, 0, 0, 0]),
-    buildRecording("2027-01-05T08:00", [30, 0, 10, 0, 0]),
-    buildRecording("2027-01-12T08:00", [36, 0, 4, 0, 0]),
+    buildRecording("2026-12-29T08:00", { zoneMinutes: [29, 0, 0, 0, 0] }),
+    buildRecording("2027-01-05T08:00", { zoneMinutes: [30, 0, 10, 0, 0] }),
+    buildRecording("2027-01-12T08:00", { zoneMinutes: [36, 0, 4, 0, 0] }),
 ];
 
 function listTrendLabels() {

@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
 import { RunRow } from "@/src/features/components/runs/RunRow";
-import type { Run } from "@/src/types/runs.types";
+import type { ZonedRun } from "@/src/types/runs.types";
 import { formatMinutes } from "@/src/utils/format/quantities";
 import { getZone3Value } from "@/src/utils/zones/zoneValues";
 
-export function Zone3SourcesSection({ runs }: { runs: Run[] }): ReactElement {
+export function Zone3SourcesSection({ runs }: { runs: ZonedRun[] }): ReactElement {
     return (
         <Card title="Where Zone 3 came from">
             {runs.map((run) => (

@@ -13,7 +13,7 @@ function swipeGrid(distance) {
 beforeEach(async () => {
     await renderOnboardedApp([
         buildRecording("2026-12-15T08:00"),
-        buildRecording("2027-01-14T08:00", undefined, { distanceM: 12_300 }),
+        buildRecording("2027-01-14T08:00", { distanceM: 12_300 }),
     ]);
     await openTab("Calendar");
 });

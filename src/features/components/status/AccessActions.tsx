@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/src/features/components/Button";
-import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+import { useSyncStore } from "@/src/hooks/useStores";
 import { useSystemActions } from "@/src/hooks/useSystem";
 
 export function AccessActions(): ReactElement {
-    const isUnavailable = useSetting("healthAccess") === "unavailable";
+    const isUnavailable = useSyncStore((state) => state.record.healthAccess) === "unavailable";
     const canRequestAccess = useSyncStore((state) => state.canRequestAccess);
     const connectHealthData = useSyncStore((state) => state.connectHealthData);
     const { openHealthSettings } = useSystemActions();

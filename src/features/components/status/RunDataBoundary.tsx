@@ -4,13 +4,13 @@ import { EmptyState } from "@/src/features/components/EmptyState";
 import { ImportProgress } from "@/src/features/components/status/ImportProgress";
 import { SyncFailureNotice } from "@/src/features/components/status/SyncFailureNotice";
 import { useRunLog } from "@/src/hooks/useRunLog";
-import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+import { useSyncStore } from "@/src/hooks/useStores";
 
 /** Shows the sync state above `children`, or instead of them while no run is cached. */
 export function RunDataBoundary({ children }: { children: ReactNode }): ReactElement {
     const hasRuns = useRunLog().length > 0;
-    const hasAccess = useSetting("healthAccess") === "granted";
-    const hasSynced = useSetting("lastSyncAtMs") !== null;
+    const hasAccess = useSyncStore((state) => state.record.healthAccess) === "granted";
+    const hasSynced = useSyncStore((state) => state.record.lastSyncAtMs) !== null;
     const hasFailed = useSyncStore((state) => state.failure !== null);
 
     if (!hasRuns && (hasFailed || !hasAccess)) return <SyncFailureNotice layout="emptyState" />;

@@ -5,13 +5,13 @@ import { Button } from "@/src/features/components/Button";
 import { EmptyState } from "@/src/features/components/EmptyState";
 import { AccessActions } from "@/src/features/components/status/AccessActions";
 import { ACCESS_MESSAGES, FAILURE_MESSAGES } from "@/src/features/components/status/statusMessages";
-import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+import { useSyncStore } from "@/src/hooks/useStores";
 
 type Props = { layout: "banner" | "emptyState" };
 
 /** Explains a failed sync or missing access, with the action that resolves it. */
 export function SyncFailureNotice({ layout }: Props): ReactElement | null {
-    const healthAccess = useSetting("healthAccess");
+    const healthAccess = useSyncStore((state) => state.record.healthAccess);
     const failure = useSyncStore((state) => state.failure);
     const startSync = useSyncStore((state) => state.startSync);
     const Container = layout === "banner" ? Banner : EmptyState;

@@ -22,21 +22,21 @@ export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, Sta
 };
 
 export const FAILURE_MESSAGES: Record<SyncFailure, StatusMessage> = {
-    read: {
+    readFailed: {
         title: "Couldn’t finish syncing",
         message: "Some of your health data couldn’t be read. Nothing was lost.",
     },
-    quota: {
+    quotaExceeded: {
         title: "Import paused",
         message:
             "Health Connect limits how much an app can read at once. Retry later to continue where it stopped.",
     },
-    locked: {
+    deviceLocked: {
         title: "Import paused",
         message:
             "Health data can’t be read while your phone is locked. Retry to continue where it stopped.",
     },
-    storage: {
+    storageFailed: {
         title: "Couldn’t save your runs",
         message: "Your phone may be out of space. Free some up, then retry.",
     },

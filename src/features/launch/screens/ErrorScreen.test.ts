@@ -17,7 +17,7 @@ test("unreadable storage shows an error until Retry succeeds", async () => {
 
 test("a newer storage format asks for an update", async () => {
     const device = await renderOnboardedApp([]);
-    device.storedValues.set("mostly-easy:version", "2");
+    device.storedValues.set("mostly-easy:version", "3");
     await restartApp(device);
     expect(screen.getByText("Update Mostly Easy")).toBeVisible();
 });

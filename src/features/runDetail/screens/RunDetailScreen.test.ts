@@ -22,8 +22,12 @@ function readStoredNote() {
 
 beforeEach(async () => {
     device = await renderOnboardedApp([
-        buildRecording("2027-01-12T08:00", [31, 0, 0, 0, 0], { id: "watch", durationSec: 3000 }),
-        buildRecording("2027-01-12T08:00", [20, 0, 0, 0, 0], { id: "copy" }),
+        buildRecording("2027-01-12T08:00", {
+            zoneMinutes: [31, 0, 0, 0, 0],
+            id: "watch",
+            durationSec: 3000,
+        }),
+        buildRecording("2027-01-12T08:00", { zoneMinutes: [20, 0, 0, 0, 0], id: "copy" }),
     ]);
     await openRunDetail("Tue 12 Jan");
 });

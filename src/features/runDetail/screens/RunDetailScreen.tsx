@@ -40,11 +40,7 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
     return (
         <StackScreen>
             <RunSummarySection entry={entry} />
-            {run.zoneBoundsBpm ? (
-                <RunZonesSection run={run} boundsBpm={run.zoneBoundsBpm} />
-            ) : (
-                <NoZoneDataSection run={run} />
-            )}
+            {run.hasZoneData ? <RunZonesSection run={run} /> : <NoZoneDataSection run={run} />}
             <Card>
                 <SwitchRow
                     label="Exclude from analysis"

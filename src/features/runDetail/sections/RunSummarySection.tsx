@@ -35,7 +35,7 @@ export function RunSummarySection({
                     <AppText color="secondaryText">
                         Started at {formatDate(run.startMs, "time")}
                     </AppText>
-                    {run.character && <StatusBadge status={run.character} />}
+                    {run.hasZoneData && <StatusBadge status={run.character} />}
                 </View>
             </View>
             <Card>

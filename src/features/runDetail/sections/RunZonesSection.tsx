@@ -5,17 +5,14 @@ import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
 import { ProgressBar } from "@/src/features/components/ProgressBar";
 import { ZONE_COLORS } from "@/src/theme/colors";
-import type { Run } from "@/src/types/runs.types";
-import type { ZoneBounds } from "@/src/types/zones.types";
+import type { ZonedRun } from "@/src/types/runs.types";
 import { formatZoneName } from "@/src/utils/format/labels";
 import { formatDecimalPct, formatMinutes } from "@/src/utils/format/quantities";
 import { formatZoneRange } from "@/src/utils/format/zoneText";
 import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
 import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
 
-type Props = { run: Run; boundsBpm: ZoneBounds };
-
-export function RunZonesSection({ run, boundsBpm }: Props): ReactElement {
+export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {
     const zonePct = getZonePct(run.zoneSec);
     return (
         <Card title="Time in zones">
@@ -24,7 +21,7 @@ export function RunZonesSection({ run, boundsBpm }: Props): ReactElement {
                     <View style={styles.labels}>
                         <AppText variant="label">{formatZoneName(zoneIndex)}</AppText>
                         <AppText variant="caption" color="secondaryText" style={styles.range}>
-                            {formatZoneRange(zoneIndex, boundsBpm)}
+                            {formatZoneRange(zoneIndex, run.thresholdsBpm)}
                         </AppText>
                         <View style={styles.values}>
                             <AppText variant="label">
@@ -44,7 +41,7 @@ export function RunZonesSection({ run, boundsBpm }: Props): ReactElement {
                 </View>
             ))}
             <AppText variant="caption" color="secondaryText">
-                {run.zoneBoundsSource === "workout"
+                {run.thresholdSource === "workout"
                     ? "Zones recorded with this run"
                     : "Zones from My zones in Settings"}
             </AppText>

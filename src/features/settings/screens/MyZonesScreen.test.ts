@@ -56,7 +56,7 @@ describe("with one run that has recorded bounds", () => {
     beforeEach(async () => {
         device = await renderOnboardedApp([
             buildRecording("2027-01-11T08:00"),
-            buildRecording("2027-01-12T08:00", undefined, { zoneBoundsBpm: null }),
+            buildRecording("2027-01-12T08:00", { zoneBoundsBpm: null }),
         ]);
         await pressButton("Set my zones");
     });
@@ -70,7 +70,7 @@ describe("with one run that has recorded bounds", () => {
         await pressButton("Save zones");
         expect(screen.getByText("Zone 3 must start above Zone 2 (120 bpm).")).toBeVisible();
         expect(JSON.parse(device.storedValues.get("mostly-easy:settings"))).toMatchObject({
-            fallbackZoneThresholdsBpm: null,
+            myZones: null,
         });
     });
 

@@ -6,20 +6,26 @@ import { Card } from "@/src/features/components/Card";
 import { StackScreen } from "@/src/features/components/screen/StackScreen";
 import { BpmField } from "@/src/features/settings/components/BpmField";
 import { useDiscardConfirmation } from "@/src/hooks/useDiscardConfirmation";
-import { useSetFallbackZones, useSetting } from "@/src/hooks/useStores";
+import { useSetting, useUpdateSettings } from "@/src/hooks/useStores";
 import { useZonesForm } from "@/src/hooks/useZonesForm";
 import type { ZoneThresholds } from "@/src/types/zones.types";
 import { formatZoneName } from "@/src/utils/format/labels";
 import { ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
 export function MyZonesScreen(): ReactElement {
-    const savedThresholds = useSetting("fallbackZoneThresholdsBpm");
-    const setFallbackZones = useSetFallbackZones();
+    const savedThresholds = useSetting("myZones")?.thresholdsBpm ?? null;
+    const updateSettings = useUpdateSettings();
     const form = useZonesForm(savedThresholds);
     const closeScreen = useDiscardConfirmation(form.isDirty);
 
     function applyThresholds(thresholds: ZoneThresholds | null): void {
-        void setFallbackZones(thresholds);
+        void updateSettings({
+            myZones: thresholds && {
+                input: { method: "custom" },
+                thresholdsBpm: thresholds,
+                overridesRecordedBounds: false,
+            },
+        });
         closeScreen();
     }
 

@@ -8,7 +8,9 @@ import { openTab, selectOption } from "@/tests/support/userActions";
 let device;
 
 beforeEach(async () => {
-    device = await renderOnboardedApp([buildRecording("2027-01-12T08:00", [70, 10, 5, 10, 5])]);
+    device = await renderOnboardedApp([
+        buildRecording("2027-01-12T08:00", { zoneMinutes: [70, 10, 5, 10, 5] }),
+    ]);
     await openTab("Settings");
 });
 
@@ -29,7 +31,9 @@ test("the time of the last sync is shown", () => {
 });
 
 test("a re-import reads changed heart rate", async () => {
-    device.healthData.recordings = [buildRecording("2027-01-12T08:00", [0, 0, 0, 100, 0])];
+    device.healthData.recordings = [
+        buildRecording("2027-01-12T08:00", { zoneMinutes: [0, 0, 0, 100, 0] }),
+    ];
     await pressButton("Re-import all runs");
     await openTab("Balance");
     expect(screen.getByLabelText("Verdict: Top-heavy")).toBeVisible();

@@ -5,13 +5,13 @@ import { Button } from "@/src/features/components/Button";
 import { Card } from "@/src/features/components/Card";
 import { ImportProgress } from "@/src/features/components/status/ImportProgress";
 import { SyncFailureNotice } from "@/src/features/components/status/SyncFailureNotice";
-import { useSetting, useSyncStore } from "@/src/hooks/useStores";
+import { useSyncStore } from "@/src/hooks/useStores";
 import { useDateFormatter } from "@/src/hooks/useSystem";
 
 export function HealthDataSection(): ReactElement {
     const formatDate = useDateFormatter();
-    const lastSyncAtMs = useSetting("lastSyncAtMs");
-    const hasAccess = useSetting("healthAccess") === "granted";
+    const lastSyncAtMs = useSyncStore((state) => state.record.lastSyncAtMs);
+    const hasAccess = useSyncStore((state) => state.record.healthAccess) === "granted";
     const isSyncing = useSyncStore((state) => state.isSyncing);
     const reimportRuns = useSyncStore((state) => state.reimportRuns);
 

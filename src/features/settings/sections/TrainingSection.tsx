@@ -13,7 +13,7 @@ export function TrainingSection(): ReactElement {
     const updateSettings = useUpdateSettings();
     const targetModel = useSetting("targetModel");
     const weekStart = useSetting("weekStart");
-    const thresholds = useSetting("fallbackZoneThresholdsBpm");
+    const thresholds = useSetting("myZones")?.thresholdsBpm;
 
     return (
         <Card title="Training">

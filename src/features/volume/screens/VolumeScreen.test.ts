@@ -7,7 +7,7 @@ import { openTab, selectOption } from "@/tests/support/userActions";
 beforeEach(() =>
     renderOnboardedApp([
         buildRecording("2017-01-12T08:00"),
-        buildRecording("2027-01-12T08:00", [20, 20, 7, 0, 0]),
+        buildRecording("2027-01-12T08:00", { zoneMinutes: [20, 20, 7, 0, 0] }),
     ]),
 );
 

@@ -29,6 +29,7 @@ function mapSession(session: RecordResult<"ExerciseSession">): Workout {
         ...interval,
         id,
         sourceId: dataOrigin,
+        utcOffsetSec: null,
         durationSec: (getLengthMs(interval) - sumValues(pauses.map(getLengthMs))) / 1000,
         distanceM: null,
         avgHr: null,

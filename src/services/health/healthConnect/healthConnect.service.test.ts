@@ -147,7 +147,7 @@ describe("sessions", () => {
 test("finds samples in a heart rate record that starts 17 hours before the range", async () => {
     const recordStartMs = NOW_MS - DAY_MS;
     const { source } = await connectSource({
-        recordings: [buildRecording(recordStartMs, [18 * 60, 0, 0, 0, 0])],
+        recordings: [buildRecording(recordStartMs, { zoneMinutes: [18 * 60, 0, 0, 0, 0] })],
     });
     const startMs = recordStartMs + 17 * HOUR_MS;
     expect(await source.listHeartRateSamples(startMs, startMs + 60_000)).toHaveLength(12);
@@ -161,7 +161,7 @@ test.each(["SERVICE_UNAVAILABLE", "UNDERLYING_ERROR"])(
             createNativeError(code, "API call quota exceeded"),
         );
         await expect(source.listHeartRateSamples(NOW_MS - HOUR_MS, NOW_MS)).rejects.toMatchObject({
-            outcome: "quota",
+            outcome: "quotaExceeded",
         });
     },
 );

@@ -6,5 +6,5 @@ export function isPermissionError(error: unknown): boolean {
 
 /** A rate limit has no `code` of its own in this library version; only the message identifies it. */
 export function rethrowReadError(error: unknown): never {
-    throw /quota/i.test(String(error)) ? new SyncError("quota", error) : error;
+    throw /quota/i.test(String(error)) ? new SyncError("quotaExceeded", error) : error;
 }

@@ -126,10 +126,12 @@ describe("workouts", () => {
 
 describe("heart rate", () => {
     test("a 60-minute run has the same zone time as points and as condensed series", async () => {
-        const { workout, listSamples } = buildRecording("2026-06-01T08:00", [20, 19, 11, 7, 3]);
+        const { workout, listSamples } = buildRecording("2026-06-01T08:00", {
+            zoneMinutes: [20, 19, 11, 7, 3],
+        });
         const { client, source } = await connectSource([{ workout, listSamples }]);
         const readZoneSec = async () =>
-            computeZoneSec((await readWorkout(source, workout)).histogram, ZONE_BOUNDS_BPM);
+            computeZoneSec((await readWorkout(source, workout)).heartRate, ZONE_BOUNDS_BPM);
         expect(await readZoneSec()).toEqual([1200, 1140, 660, 420, 180]);
 
         // Four series of 15-second entries, one entry every 20 seconds.
@@ -164,7 +166,7 @@ describe("locked device", () => {
         jest.spyOn(client, "isProtectedDataAvailableAsync").mockResolvedValue(false);
         jest.spyOn(client, "queryQuantitySamples").mockRejectedValue(LOCKED_ERROR);
         await expect(source.listHeartRateSamples(0, 1)).rejects.toMatchObject({
-            outcome: "locked",
+            outcome: "deviceLocked",
         });
     });
 
@@ -182,6 +184,6 @@ describe("locked device", () => {
         const { client, source } = await connectSource();
         jest.spyOn(client, "queryWorkoutSamples").mockRejectedValue(LOCKED_ERROR);
         const listing = Promise.all([source.listWorkoutIds(), jest.advanceTimersByTimeAsync(1000)]);
-        await expect(listing).rejects.toMatchObject({ outcome: "locked" });
+        await expect(listing).rejects.toMatchObject({ outcome: "deviceLocked" });
     });
 });

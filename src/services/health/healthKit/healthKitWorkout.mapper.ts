@@ -45,6 +45,7 @@ export function mapHealthKitWorkout(
         ...interval,
         id: proxy.uuid,
         sourceId: proxy.sourceRevision.source.bundleIdentifier,
+        utcOffsetSec: null,
         durationSec: proxy.duration.quantity,
         distanceM: proxy.totalDistance?.quantity ?? null,
         avgHr,

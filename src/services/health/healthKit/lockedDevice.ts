@@ -14,9 +14,10 @@ export async function queryWithLockRetry<Result>(
     try {
         return await query();
     } catch (error) {
-        if (!(await client.isProtectedDataAvailableAsync())) throw new SyncError("locked", error);
+        if (!(await client.isProtectedDataAvailableAsync()))
+            throw new SyncError("deviceLocked", error);
         if (!DATABASE_INACCESSIBLE_PATTERN.test(String(error))) throw error;
-        if (remainingRetryCount === 0) throw new SyncError("locked", error);
+        if (remainingRetryCount === 0) throw new SyncError("deviceLocked", error);
     }
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
     return queryWithLockRetry(client, query, remainingRetryCount - 1);

@@ -13,8 +13,8 @@ test("full storage fails the sync", async () => {
     device.healthData.recordings = buildDailyRecordings(1);
     rejectCalls(device.keyValueStore.multiSet);
     await app.startSync();
-    expect(app.getFailure()).toBe("storage");
-    expect(app.getSettings().lastSyncAtMs).toBe(NOW_MS);
+    expect(app.getFailure()).toBe("storageFailed");
+    expect(app.getSyncRecord().lastSyncAtMs).toBe(NOW_MS);
 });
 
 test("a note typed while storage is full is saved by the next sync that has space", async () => {
@@ -58,7 +58,7 @@ test("an invalid settings field takes its default and leaves the others", async 
 
 describe.each([
     ["unreadableStorage", (device) => rejectCalls(device.keyValueStore.getAllKeys)],
-    ["newerFormat", (device) => device.storedValues.set("mostly-easy:version", "2")],
+    ["newerFormat", (device) => device.storedValues.set("mostly-easy:version", "3")],
 ])("a launch with %s", (expectedStatus, injectFault) => {
     test("reports that status", async () => {
         const { device } = await importAnnotatedRun();

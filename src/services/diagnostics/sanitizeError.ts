@@ -1,4 +1,4 @@
-import type { DiagnosticEvent, StackFrame } from "@/src/types/diagnostics.types";
+import type { SanitizedError, StackFrame } from "@/src/types/diagnostics.types";
 
 const MAX_FRAME_COUNT = 30;
 const FRAME_PATTERN = /^\s+at .+:(\d+):(\d+)\)?$/gm;
@@ -13,8 +13,8 @@ function parseStackFrames({ stack = "", message }: Error): StackFrame[] {
 }
 
 /** Omits the message, which can hold user data, and file paths, which identify an iOS install. */
-export function mapCrashEvent(error: unknown): DiagnosticEvent {
-    if (!(error instanceof Error)) return { type: "crash", errorName: "NonError", frames: [] };
+export function sanitizeError(error: unknown): SanitizedError {
+    if (!(error instanceof Error)) return { errorName: "NonError", frames: [] };
     const errorName = CLASS_NAME_PATTERN.test(error.name) ? error.name : "Error";
-    return { type: "crash", errorName, frames: parseStackFrames(error) };
+    return { errorName, frames: parseStackFrames(error) };
 }

@@ -1,8 +1,5 @@
-import { createDevice } from "@/tests/support/device";
-import { launchStores } from "@/tests/support/launchStores";
-
-// Released phones hold these exact strings. Add a fixture for a new format; never edit this one.
-const VERSION_1_VALUES = {
+// Records as release 1.0.0 writes them. Add a fixture for a new format; never edit this one.
+export const FORMAT_1_VALUES = {
     "mostly-easy:version": "1",
     "mostly-easy:settings":
         '{"targetModel":"polarized","weekStart":"sun","fallbackZoneThresholdsBpm":[114,133,152,171],"diagnosticsEnabled":true,"onboardingDone":true,"healthAccess":"granted","lastSyncAtMs":1799300000000,"reimportRequestedAtMs":1799310000000}',
@@ -16,36 +13,3 @@ const VERSION_1_VALUES = {
     "mostly-easy:annotation:A":
         '{"runId":"A","startMs":1799100000000,"endMs":1799103700000,"note":"Côte \\"raide\\"\\n坂道 007","excluded":true,"updatedAtMs":1799305000000}',
 };
-
-function parseFixture(name) {
-    return JSON.parse(VERSION_1_VALUES[`mostly-easy:${name}`]);
-}
-
-function launchVersion1() {
-    const device = createDevice();
-    for (const [key, value] of Object.entries(VERSION_1_VALUES))
-        device.storedValues.set(key, value);
-    return launchStores(device);
-}
-
-test("every settings field loads", async () => {
-    expect((await launchVersion1()).getSettings()).toEqual(parseFixture("settings"));
-});
-
-test("every run field loads", async () => {
-    const { runsStore } = await launchVersion1();
-    expect(runsStore.getState().runs).toEqual(["run:A", "run:B", "run:C"].map(parseFixture));
-});
-
-test("the annotation applies to its run", async () => {
-    expect((await launchVersion1()).getEntry("A")).toMatchObject({
-        note: 'Côte "raide"\n坂道 007',
-        excluded: true,
-    });
-});
-
-test("the histogram recomputes its run", async () => {
-    const app = await launchVersion1();
-    await app.setFallbackZones([100, 110, 120, 134]);
-    expect(app.getEntry("B").run.zoneSec).toEqual([0, 0, 0, 1200, 600]);
-});
