@@ -33,6 +33,7 @@ const FEATURES = [
     "calendar",
     "components",
     "launch",
+    "myZones",
     "onboarding",
     "periodDetail",
     "runDetail",
@@ -64,6 +65,10 @@ module.exports = defineConfig([
             ],
             "@typescript-eslint/no-explicit-any": "error",
             "@typescript-eslint/no-floating-promises": "error",
+            "no-restricted-properties": [
+                "error",
+                { property: "toSorted", message: "Hermes does not implement it." },
+            ],
         },
     },
     {

@@ -2,13 +2,13 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { MyZonesScreen } from "@/src/features/myZones/screens/MyZonesScreen";
 import { OnboardingScreen } from "@/src/features/onboarding/screens/OnboardingScreen";
 import {
     getPeriodDetailOptions,
     PeriodDetailScreen,
 } from "@/src/features/periodDetail/screens/PeriodDetailScreen";
 import { RunDetailScreen } from "@/src/features/runDetail/screens/RunDetailScreen";
-import { MyZonesScreen } from "@/src/features/settings/screens/MyZonesScreen";
 import { PrivacyScreen } from "@/src/features/settings/screens/PrivacyScreen";
 import { useDeepLinks } from "@/src/hooks/useDeepLinks";
 import { useForegroundRefresh } from "@/src/hooks/useForegroundRefresh";

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
 import type { Period } from "@/src/types/time.types";
+import type { ZoneInput } from "@/src/types/zones.types";
 
 export type TabParams = {
     Balance: undefined;
@@ -14,6 +15,7 @@ export type RootStackParams = {
     Tabs: NavigatorScreenParams<TabParams>;
     PeriodDetail: { period: Period };
     RunDetail: { runId: string };
-    MyZones: undefined;
+    /** The parameters replace initial values of the form. */
+    MyZones: { method?: ZoneInput["method"]; overridesRecordedBounds?: boolean } | undefined;
     Privacy: undefined;
 };

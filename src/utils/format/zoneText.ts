@@ -2,6 +2,7 @@ import type { ZoneIndex, ZoneThresholds, ZoneValues } from "@/src/types/zones.ty
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatZoneName } from "@/src/utils/format/labels";
 import { formatSpokenMinutes } from "@/src/utils/format/quantities";
+import { getZone3StartBpm } from "@/src/utils/zones/zoneBounds";
 import { getSharePct, ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
 /** "50 minutes, 40 minutes in Zone 1, 10 minutes in Zone 3" */
@@ -24,6 +25,10 @@ export function formatSpokenZone(
         `${Math.round(getSharePct(zoneSec[zoneIndex], zoneSec))} percent`,
         `ideal ${idealPct[zoneIndex]} percent`,
     ].join(", ");
+}
+
+export function formatEasyLimit(thresholdsBpm: ZoneThresholds): string {
+    return `Easy is under ${getZone3StartBpm(thresholdsBpm)} bpm`;
 }
 
 /** "120–139 bpm", "under 120 bpm", "180 bpm and up" */

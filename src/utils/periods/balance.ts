@@ -3,8 +3,7 @@ import type { Period } from "@/src/types/time.types";
 import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { containsTime, getPeriod } from "@/src/utils/periods/periods";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
-import { findLatestEntry, isCounted, listEntries } from "@/src/utils/runs/runQueries";
-import { needsMyZones } from "@/src/utils/runs/runZones";
+import { isCounted, listEntries } from "@/src/utils/runs/runQueries";
 import { selectZone3Sources } from "@/src/utils/runs/zone3Sources";
 import { exceedsZone3Limit } from "@/src/utils/zones/verdict";
 
@@ -12,8 +11,6 @@ type Balance = {
     summary: PeriodSummary;
     hasDriftWarning: boolean;
     zone3Sources: ZonedRun[];
-    /** Runs that My zones would bring in: in the period, or in all history while no run counts. */
-    missingZonesCount: number;
     /** The latest period of the same granularity that has a counted run. */
     latestPeriodWithData: Period | null;
 };
@@ -28,20 +25,16 @@ export function buildBalance(
     const currentWeek = summarizePeriod(runLog, getPeriod(todayMs, "week", weekStart));
 
     const currentEndMs = getPeriod(todayMs, period.granularity, weekStart).endMs;
-    const latestEntry = findLatestEntry(
-        runLog,
+    const latestEntry = runLog.findLast(
         (entry) => isCounted(entry) && entry.run.startMs < currentEndMs,
-    );
-    const entriesMissingZones = (latestEntry ? entries : runLog).filter(
-        ({ run, excluded }) => !excluded && needsMyZones(run),
     );
 
     return {
         summary,
         hasDriftWarning: containsTime(period, todayMs) && exceedsZone3Limit(currentWeek.zoneSec),
         zone3Sources: selectZone3Sources(countedRuns, summary.zoneSec),
-        missingZonesCount: entriesMissingZones.length,
-        latestPeriodWithData:
-            latestEntry && getPeriod(latestEntry.run.startMs, period.granularity, weekStart),
+        latestPeriodWithData: latestEntry
+            ? getPeriod(latestEntry.run.startMs, period.granularity, weekStart)
+            : null,
     };
 }

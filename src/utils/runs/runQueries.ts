@@ -1,5 +1,6 @@
 import type { CountedEntry, RunEntry, RunLog } from "@/src/types/runs.types";
 import type { TimeInterval } from "@/src/types/time.types";
+import type { MyZones, ZoneThresholds } from "@/src/types/zones.types";
 
 /** Binary search for the index of the first entry that starts at or after `timeMs`. */
 function findStartIndex(runLog: RunLog, timeMs: number): number {
@@ -21,16 +22,14 @@ export function listEntries(runLog: RunLog, interval: TimeInterval): RunEntry[] 
     );
 }
 
-export function findLatestEntry(
-    runLog: RunLog,
-    predicate: (entry: RunEntry) => boolean,
-): RunEntry | null {
-    for (let index = runLog.length - 1; index >= 0; index--) {
-        if (predicate(runLog[index])) return runLog[index];
-    }
-    return null;
-}
-
 export function isCounted(entry: RunEntry): entry is CountedEntry {
     return entry.run.hasZoneData && !entry.excluded;
+}
+
+/** Returns the thresholds that will most likely apply to the next run. */
+export function findCurrentThresholds(
+    runLog: RunLog,
+    myZones: MyZones | null,
+): ZoneThresholds | null {
+    return runLog.findLast(isCounted)?.run.thresholdsBpm ?? myZones?.thresholdsBpm ?? null;
 }

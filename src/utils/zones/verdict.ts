@@ -11,7 +11,7 @@ import { getIntensityShares, ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 export const MIN_VERDICT_MINUTES = 30;
 export const MAX_HARD_PCT = 25;
 export const MAX_ZONE_3_PCT = 20;
-const MIN_POLARIZED_EASY_PCT = 75;
+export const MIN_POLARIZED_EASY_PCT = 75;
 
 /** Returns the lowest zone that has more time than the zone below it. */
 export function findInvertedZone(zoneSec: ZoneValues): ZoneIndex | null {

@@ -8,6 +8,11 @@ export function getZoneThresholds(boundsBpm: ZoneBounds): ZoneThresholds {
     return [boundsBpm[1], boundsBpm[2], boundsBpm[3], boundsBpm[4]];
 }
 
+/** Easy running stays under this heart rate. */
+export function getZone3StartBpm(thresholdsBpm: ZoneThresholds): number {
+    return thresholdsBpm[1];
+}
+
 export function getOpenBounds(thresholdsBpm: ZoneThresholds): ZoneBounds {
     return [null, ...thresholdsBpm, null];
 }

@@ -10,12 +10,15 @@ export function mapZones(getValue: (zoneIndex: ZoneIndex) => number): ZoneValues
     return [getValue(0), getValue(1), getValue(2), getValue(3), getValue(4)];
 }
 
+export function sumZoneValues(addends: ZoneValues[]): ZoneValues {
+    return mapZones((zoneIndex) => sumValues(addends.map((values) => values[zoneIndex])));
+}
+
 /** Zone 1 + Zone 2. */
 export function sumEasyZones(values: ZoneValues): number {
     return values[0] + values[1];
 }
 
-/** Zone 3. */
 export function getZone3Value(values: ZoneValues): number {
     return values[2];
 }

@@ -6,6 +6,7 @@ import { LowIntensitySection } from "@/src/features/balance/sections/LowIntensit
 import { MissingZonesSection } from "@/src/features/balance/sections/MissingZonesSection";
 import { TrendSection } from "@/src/features/balance/sections/TrendSection";
 import { Zone3SourcesSection } from "@/src/features/balance/sections/Zone3SourcesSection";
+import { ZoneCheckSection } from "@/src/features/balance/sections/ZoneCheckSection";
 import { Banner } from "@/src/features/components/Banner";
 import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
 import { PyramidCard } from "@/src/features/components/zones/PyramidCard";
@@ -14,6 +15,7 @@ import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import { useSelectionStore, useSetting } from "@/src/hooks/useStores";
 import type { Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
+import { checkZones, findMissingZones } from "@/src/utils/balance/zoneAdvice";
 import { buildBalance } from "@/src/utils/periods/balance";
 import { getClampedPeriod } from "@/src/utils/periods/periodContext";
 
@@ -23,12 +25,15 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
     const navigation = useAppNavigation();
     const periodContext = usePeriodContext();
     const targetModel = useSetting("targetModel");
+    const zoneCheckDismissed = useSetting("zoneCheckDismissed");
     const selection = useSelectionStore((state) => state);
 
     const granularity = selection.granularity === "day" ? "week" : selection.granularity;
     const period = getClampedPeriod(periodContext, selection.anchorMs, granularity);
-    const { summary, hasDriftWarning, zone3Sources, missingZonesCount, latestPeriodWithData } =
-        buildBalance(periodContext, period);
+    const { summary, hasDriftWarning, zone3Sources, latestPeriodWithData } = buildBalance(
+        periodContext,
+        period,
+    );
     const { zoneSec } = summary;
 
     function openZoneVolume(zoneIndex: ZoneIndex): void {
@@ -41,9 +46,8 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
         selection.selectPeriod(trendPeriod);
     }
 
-    if (!latestPeriodWithData && missingZonesCount > 0) {
-        return <MissingZonesSection runCount={missingZonesCount} layout="emptyState" />;
-    }
+    const missingZones = findMissingZones(periodContext.runLog);
+    const zoneCheck = checkZones(periodContext.runLog, periodContext.todayMs);
     return (
         <>
             <PeriodPicker
@@ -75,9 +79,8 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
                     onSelect={selection.selectPeriod}
                 />
             )}
-            {missingZonesCount > 0 && (
-                <MissingZonesSection runCount={missingZonesCount} layout="banner" />
-            )}
+            {missingZones && <MissingZonesSection {...missingZones} />}
+            {zoneCheck && !zoneCheckDismissed && <ZoneCheckSection {...zoneCheck} />}
             {zone3Sources.length > 0 && <Zone3SourcesSection runs={zone3Sources} />}
             {summary.runCount > 0 && (
                 <BreakdownSection

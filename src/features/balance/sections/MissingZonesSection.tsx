@@ -1,34 +1,47 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "@/src/features/components/Banner";
+import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
-import { EmptyState } from "@/src/features/components/EmptyState";
+import { ButtonRow } from "@/src/features/components/ButtonRow";
+import { Card } from "@/src/features/components/Card";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useUpdateSettings } from "@/src/hooks/useStores";
+import type { ZoneThresholds } from "@/src/types/zones.types";
+import type { MissingZones } from "@/src/utils/balance/zoneAdvice";
 import { formatCount } from "@/src/utils/format/quantities";
 
-type Props = { runCount: number; layout: "banner" | "emptyState" };
-
-export function MissingZonesSection({ runCount, layout }: Props): ReactElement {
+export function MissingZonesSection({ runCount, watchThresholdsBpm }: MissingZones): ReactElement {
     const navigation = useAppNavigation();
-    const title = `${formatCount(runCount, "run")} ${runCount === 1 ? "needs" : "need"} your zones`;
-    const button = <Button label="Set my zones" onPress={() => navigation.navigate("MyZones")} />;
+    const updateSettings = useUpdateSettings();
 
-    return layout === "banner" ? (
-        <Banner
-            icon="heart-pulse"
-            tone="info"
-            title={title}
-            message="Runs recorded without zones count once you set your own."
+    function saveCustomZones(thresholdsBpm: ZoneThresholds): void {
+        void updateSettings({
+            myZones: { input: { method: "custom" }, thresholdsBpm, overridesRecordedBounds: false },
+        });
+    }
+
+    return (
+        <Card
+            title={`${formatCount(runCount, "run")} ${runCount === 1 ? "needs" : "need"} your zones`}
         >
-            {button}
-        </Banner>
-    ) : (
-        <EmptyState
-            icon="heart-pulse"
-            title={title}
-            message="One more step: add your maximum heart rate or your zones, and your pyramid is ready."
-        >
-            {button}
-        </EmptyState>
+            <AppText>
+                {watchThresholdsBpm
+                    ? "Older runs recorded without zones can use those of your latest run."
+                    : "Runs recorded without zones count once you set your own. Your age is enough to start."}
+            </AppText>
+            <ButtonRow>
+                {watchThresholdsBpm && (
+                    <Button
+                        label="Use my watch’s zones"
+                        onPress={() => saveCustomZones(watchThresholdsBpm)}
+                    />
+                )}
+                <Button
+                    label="Set my zones"
+                    variant={watchThresholdsBpm ? "secondary" : "primary"}
+                    onPress={() => navigation.navigate("MyZones")}
+                />
+            </ButtonRow>
+        </Card>
     );
 }

@@ -1,15 +1,17 @@
 import { useHeaderHeight } from "@react-navigation/elements";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from "react-native";
 
 import { useContentStyle } from "@/src/features/components/screen/useContentStyle";
 import { SPACING } from "@/src/theme/tokens";
 
+type Props = { scrollViewRef?: Ref<ScrollView>; children: ReactNode };
+
 /**
  * Scrolling content under a navigation header, with the focused field kept above the keyboard.
  * iOS insets the scroll view itself. An edge-to-edge Android window is not resized, so it is padded.
  */
-export function StackScreen({ children }: { children: ReactNode }): ReactElement {
+export function StackScreen({ scrollViewRef, children }: Props): ReactElement {
     return (
         <KeyboardAvoidingView
             enabled={Platform.OS === "android"}
@@ -18,6 +20,7 @@ export function StackScreen({ children }: { children: ReactNode }): ReactElement
             style={styles.screen}
         >
             <ScrollView
+                ref={scrollViewRef}
                 automaticallyAdjustKeyboardInsets
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"

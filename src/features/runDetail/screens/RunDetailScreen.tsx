@@ -14,12 +14,11 @@ import { RunZonesSection } from "@/src/features/runDetail/sections/RunZonesSecti
 import { useRunLog } from "@/src/hooks/useRunLog";
 import { useAnnotationsStore } from "@/src/hooks/useStores";
 import type { RootStackParams } from "@/src/types/navigation.types";
-import { findLatestEntry } from "@/src/utils/runs/runQueries";
 
 type Props = NativeStackScreenProps<RootStackParams, "RunDetail">;
 
 export function RunDetailScreen({ route, navigation }: Props): ReactElement {
-    const entry = findLatestEntry(useRunLog(), ({ run }) => run.id === route.params.runId);
+    const entry = useRunLog().findLast(({ run }) => run.id === route.params.runId);
     const annotateRun = useAnnotationsStore((state) => state.annotateRun);
 
     if (!entry) {

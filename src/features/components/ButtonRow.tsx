@@ -1,0 +1,19 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+/** Lays out buttons side by side, or stacked where they do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+    return (
+        <View style={styles.row}>
+            {Children.map(
+                children,
+                (button) => button && <View style={styles.cell}>{button}</View>,
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+    cell: { flexGrow: 1, maxWidth: "100%" },
+});
