@@ -93,7 +93,7 @@ module.exports = defineConfig([
     restrictImports(
         "src/services/**",
         ["services/(?!.*\\.bridge)", "utils/", "types/"],
-        ["date-fns", "fast-deep-equal", "zod"],
+        ["@date-fns/tz", "date-fns", "fast-deep-equal", "p-timeout", "zod"],
     ),
     restrictImports("src/services/**/*.bridge.ts", ["services/", "utils/", "types/"], ANY_PACKAGE),
     restrictImports(

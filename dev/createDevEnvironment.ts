@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { subDays } from "date-fns/subDays";
 
-import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
 import { createFakeSystem, type FakeSystemStore } from "@/dev/fakes/fakeSystem";
 import { createFakeHealthData } from "@/dev/fakes/healthData";
+import { createHealthSource, HEALTH_STORES, type HealthStore } from "@/dev/fakes/healthSources";
 import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
 import { createMemoryWidgetBridge } from "@/dev/fakes/memoryWidgetBridge";
 import { getScenario } from "@/dev/scenarios/scenarios";
@@ -19,15 +20,35 @@ async function preloadRuns(dependencies: AppDependencies): Promise<void> {
     await syncStore.getState().connectHealthData();
 }
 
-export async function createDevEnvironment(scenarioName: string): Promise<DevEnvironment> {
+function parseHealthStore(name: string): HealthStore {
+    const store = HEALTH_STORES.find((candidate) => candidate === name);
+    if (store) return store;
+    throw new Error(
+        `EXPO_PUBLIC_HEALTH_STORE is "${name}"; expected one of ${HEALTH_STORES.join(", ")}`,
+    );
+}
+
+export async function createDevEnvironment(
+    scenarioName: string,
+    storeName: string,
+): Promise<DevEnvironment> {
     const scenario = getScenario(scenarioName);
-    const healthData = createFakeHealthData({ recordings: scenario.createRecordings() });
-    const healthSource = createFakeHealthSource(healthData);
+    const store = scenario.store ?? parseHealthStore(storeName);
+    const { historyLimitDays } = scenario;
+    const healthData = createFakeHealthData({
+        recordings: scenario.createRecordings(),
+        heartRateStreams: scenario.createStreams?.() ?? [],
+        historyLimitsMs: {
+            workout: historyLimitDays && subDays(Date.now(), historyLimitDays).getTime(),
+        },
+    });
+    const healthSource = createHealthSource(store, healthData);
+    // Each scenario and store has its own data, apart from real runs.
+    const keyPrefix = `${store === "healthkit" ? "dev" : `dev-${store}`}:${scenarioName}:`;
     const { systemActions, systemStore } = createFakeSystem(healthData);
     const dependencies: AppDependencies = {
         healthSource,
-        // A prefix per scenario keeps its data apart from other scenarios and from real runs.
-        storage: createAppStorage(AsyncStorage, `dev:${scenarioName}:`),
+        storage: createAppStorage(AsyncStorage, keyPrefix),
         widgetBridge: createMemoryWidgetBridge(),
         diagnostics: createMemoryDiagnostics(),
         systemActions,

@@ -1,70 +1,90 @@
-import type { SourceRevision, WorkoutQueryOptions } from "@kingstinct/react-native-healthkit";
-
-import { type FakeHealthData, listReadableRecordings } from "@/dev/fakes/healthData";
+import {
+    buildSamples,
+    buildWorkout,
+    type FakeWorkout,
+    getSampleUuid,
+} from "@/dev/fakes/fakeHealthKitObjects";
+import {
+    type FakeHealthData,
+    type HealthDataType,
+    isTypeGranted,
+    listAllRecordings,
+} from "@/dev/fakes/healthData";
+import { findHeartRateRange, listHeartRateRecords } from "@/dev/fakes/heartRateRecords";
 import type {
     HealthKitClient,
-    HealthKitSample,
     HealthKitWorkout,
 } from "@/src/services/health/healthKit/healthKit.types";
-import type { Workout } from "@/src/types/health.types";
-import type { TimeInterval } from "@/src/types/time.types";
 
-type QueryOptions = Pick<WorkoutQueryOptions, "limit" | "ascending"> & {
+type QueryOptions = {
+    limit: number;
+    ascending?: boolean;
     filter?: { date?: { startDate?: Date; endDate?: Date } };
 };
 
-function buildSourceRevision(bundleIdentifier: string): SourceRevision {
-    return { source: { name: bundleIdentifier, bundleIdentifier }, operatingSystemVersion: "27.0" };
-}
-
-/** Filters by overlap, sorts descending by default, and treats a limit of 0 as no limit. */
-function applyQuery<Item extends TimeInterval>(items: Item[], options: QueryOptions): Item[] {
-    const { startDate, endDate } = options.filter?.date ?? {};
-    const direction = options.ascending ? 1 : -1;
-    return items
-        .filter((item) => !startDate || item.endMs >= startDate.getTime())
-        .filter((item) => !endDate || item.startMs < endDate.getTime())
-        .sort((first, second) => direction * (first.startMs - second.startMs))
-        .slice(0, options.limit || undefined);
-}
-
-function buildWorkoutFields(workout: Workout): Omit<HealthKitWorkout, "dispose"> {
-    const { avgHr, distanceM } = workout;
-    return {
-        uuid: workout.id,
-        startDate: new Date(workout.startMs),
-        endDate: new Date(workout.endMs),
-        duration: { unit: "s", quantity: workout.durationSec },
-        totalDistance: distanceM === null ? undefined : { unit: "meters", quantity: distanceM },
-        sourceRevision: buildSourceRevision(workout.sourceId),
-        events: workout.pauses.flatMap(({ startMs, endMs }) => [
-            { type: 1, startDate: new Date(startMs), endDate: new Date(startMs) },
-            { type: 2, startDate: new Date(endMs), endDate: new Date(endMs) },
-        ]),
-        async getStatistic() {
-            if (avgHr === null) return undefined;
-            return { averageQuantity: { unit: "count/min", quantity: avgHr }, sources: [] };
-        },
-    };
-}
+const DATA_TYPES: Record<string, HealthDataType> = {
+    HKWorkoutTypeIdentifier: "workout",
+    HKQuantityTypeIdentifierHeartRate: "heartRate",
+    HKQuantityTypeIdentifierDistanceWalkingRunning: "distance",
+};
 
 /** Serves `data` as @kingstinct/react-native-healthkit and the local Swift module would. */
 export function createFakeHealthKitClient(
     data: FakeHealthData,
-    cyclingWorkouts: Workout[] = [],
 ): HealthKitClient & { getOpenProxyCount(): number } {
-    let isAuthorizationRequested = false;
     let openProxyCount = 0;
 
-    function requireAuthorizationRequest(): void {
-        if (!isAuthorizationRequested) throw new Error("Error Domain=com.apple.healthkit Code=5");
+    function findQueryError(): string | null {
+        if (!data.healthKit.hasRequestedAccess) {
+            return "Error Domain=com.apple.healthkit Code=5 Authorization not determined";
+        }
+        return data.isLocked
+            ? "Error Domain=com.apple.healthkit Code=6 Protected health data is inaccessible"
+            : null;
     }
 
-    function openProxy(workout: Workout): HealthKitWorkout {
+    async function startLibraryQuery(methodName: string): Promise<void> {
+        await data.delayCall(methodName);
+        const message = findQueryError();
+        if (message) throw new Error(message);
+    }
+
+    /** Expo wraps the exception of a local module in one that names the function. */
+    async function startModuleQuery(methodName: string): Promise<void> {
+        await data.delayCall(methodName);
+        const message = findQueryError();
+        if (!message) return;
+        throw new Error(`Calling the '${methodName}' function has failed\n→ Caused by: ${message}`);
+    }
+
+    /**
+     * Filters by overlap, sorts descending by default, and treats a limit of 0 as no limit.
+     * Data without access is absent and causes no error.
+     */
+    function applyQuery<Item extends { startDate: Date; endDate: Date }>(
+        items: Item[],
+        type: HealthDataType,
+        options: QueryOptions,
+    ): Item[] {
+        if (!isTypeGranted(data, type)) return [];
+        const { startDate, endDate } = options.filter?.date ?? {};
+        const startMs = Math.max(startDate?.getTime() ?? 0, data.historyLimitsMs[type] ?? 0);
+        const endMs = endDate?.getTime() ?? Infinity;
+        const direction = options.ascending ? 1 : -1;
+        return items
+            .filter((item) => item.endDate.getTime() >= startMs && item.startDate.getTime() < endMs)
+            .sort(
+                (first, second) =>
+                    direction * (first.startDate.getTime() - second.startDate.getTime()),
+            )
+            .slice(0, options.limit || undefined);
+    }
+
+    function openProxy(workout: FakeWorkout): HealthKitWorkout {
         openProxyCount++;
         const { proxy, revoke } = Proxy.revocable<HealthKitWorkout>(
             {
-                ...buildWorkoutFields(workout),
+                ...workout,
                 dispose() {
                     openProxyCount--;
                     revoke();
@@ -78,54 +98,70 @@ export function createFakeHealthKitClient(
     return {
         getOpenProxyCount: () => openProxyCount,
         isHealthDataAvailable: () => data.status !== "unavailable",
-        isProtectedDataAvailableAsync: async () => true,
+        isProtectedDataAvailableAsync: async () => !data.isLocked,
         async requestAuthorization() {
-            isAuthorizationRequested = true;
+            await data.delayCall("requestAuthorization");
+            data.healthKit.hasRequestedAccess = true;
             return true;
         },
-        getRequestStatusForAuthorization: async () => (isAuthorizationRequested ? 2 : 1),
-        async getEarliestAuthorizedSampleDates(types) {
-            const { readableSinceMs } = data;
-            if (readableSinceMs === null) return {};
-            return Object.fromEntries(types.map((type) => [type, new Date(readableSinceMs)]));
+        async getRequestStatusForAuthorization() {
+            await data.delayCall("getRequestStatusForAuthorization");
+            return data.healthKit.hasRequestedAccess ? 2 : 1;
+        },
+        async getEarliestAuthorizedSampleDates(identifiers) {
+            await data.delayCall("getEarliestAuthorizedSampleDates");
+            const entries = identifiers.flatMap((identifier) => {
+                const type = DATA_TYPES[identifier];
+                const limitMs = data.historyLimitsMs[type];
+                return limitMs && isTypeGranted(data, type)
+                    ? [[identifier, new Date(limitMs)]]
+                    : [];
+            });
+            return Object.fromEntries(entries);
         },
         async queryWorkoutSamples(options) {
-            requireAuthorizationRequest();
-            const workouts = listReadableRecordings(data).map(({ workout }) => workout);
-            const isRunningOnly = options.filter?.workoutActivityType === 37;
-            if (!isRunningOnly && data.status === "granted") workouts.push(...cyclingWorkouts);
-            return applyQuery(workouts, options).map(openProxy);
+            await startLibraryQuery("queryWorkoutSamples");
+            const activityType = options.filter?.workoutActivityType;
+            const workouts = listAllRecordings(data)
+                .map(buildWorkout)
+                .filter((workout) => !activityType || workout.workoutActivityType === activityType);
+            return applyQuery(workouts, "workout", options).map(openProxy);
         },
-        async queryQuantitySamples(_type, options) {
-            requireAuthorizationRequest();
-            const points = listReadableRecordings(data).flatMap(({ workout, listSamples }) =>
-                listSamples().map(({ timestampMs, bpm }) => ({
+        async queryQuantitySamples(_identifier, options) {
+            await startLibraryQuery("queryQuantitySamples");
+            const { startDate, endDate } = options.filter?.date ?? {};
+            const range =
+                startDate && endDate
+                    ? { startMs: startDate.getTime(), endMs: endDate.getTime() }
+                    : findHeartRateRange(data, data.historyLimitsMs.heartRate ?? 0);
+            const records = range ? listHeartRateRecords(data, range) : [];
+            return applyQuery(records.flatMap(buildSamples), "heartRate", options);
+        },
+        async queryWorkoutZones(sinceMs) {
+            await startModuleQuery("queryWorkoutZones");
+            const options = { limit: 0, filter: { date: { startDate: new Date(sinceMs) } } };
+            const workouts = applyQuery(data.recordings.map(buildWorkout), "workout", options);
+            return Object.fromEntries(
+                workouts
+                    .filter(({ zones }) => zones.length > 0)
+                    .map(({ uuid, zones }) => [uuid, zones]),
+            );
+        },
+        async querySeriesEntries(startMs, endMs) {
+            await startModuleQuery("querySeriesEntries");
+            if (!isTypeGranted(data, "heartRate")) return {};
+            const series = listHeartRateRecords(data, { startMs, endMs }).filter(
+                ({ kind }) => kind === "series",
+            );
+            const entries = series.map(({ sourceId, samples }) => [
+                getSampleUuid(sourceId, samples[0].timestampMs),
+                samples.map(({ timestampMs, bpm }) => ({
                     startMs: timestampMs,
                     endMs: timestampMs,
                     bpm,
-                    workout,
                 })),
-            );
-            return applyQuery(points, options).map(
-                ({ startMs, bpm, workout }): HealthKitSample => ({
-                    uuid: `${workout.id}-${startMs}`,
-                    startDate: new Date(startMs),
-                    endDate: new Date(startMs),
-                    quantity: bpm,
-                    sourceRevision: buildSourceRevision(workout.sourceId),
-                }),
-            );
+            ]);
+            return Object.fromEntries(entries);
         },
-        async queryWorkoutZones() {
-            const entries = listReadableRecordings(data).map(({ workout }) => {
-                const bounds = (workout.zoneBoundsBpm ?? []).map((bpm) => bpm ?? undefined);
-                const zones = bounds
-                    .slice(1)
-                    .map((maximumBpm, index) => ({ minimumBpm: bounds[index], maximumBpm }));
-                return [workout.id, zones] as const;
-            });
-            return Object.fromEntries(entries.filter(([, zones]) => zones.length > 0));
-        },
-        querySeriesEntries: async () => ({}),
     };
 }

@@ -5,6 +5,7 @@ import { subDays } from "date-fns/subDays";
 
 import type { Recording } from "@/dev/fakes/healthData";
 import { createRandom, type SessionType, simulateRun } from "@/dev/scenarios/simulatedRun";
+import { removeZoneBounds, SERIES_LAYOUT } from "@/dev/scenarios/writers";
 
 const HISTORY_DAY_COUNT = 730;
 const PLAN_START_MONDAY = new Date(2024, 0, 1);
@@ -34,35 +35,51 @@ const PLAN_CYCLE = [
     MIDDLE_HEAVY,
 ].flat();
 
-// Indexes into PLAN_CYCLE: two Friday recovery runs.
-const NO_BOUNDS_INDEX = 8 * 7 + 4;
+// The oldest runs come from before the watch recorded zone bounds.
+const NO_BOUNDS_AGE_DAYS = 710;
+
+// The index in PLAN_CYCLE of a Friday recovery run.
 const SHORT_HEART_RATE_INDEX = 10 * 7 + 4;
 
-function generateDay(day: Date): Recording[] {
+// Newest first. Each session is a pyramid, so the current week is one whichever day it starts on.
+const LAST_SEVEN_DAYS: WeekPlan = [
+    "progression",
+    null,
+    "recovery",
+    "progression",
+    null,
+    "recovery",
+    "progression",
+];
+
+// HealthKit condenses older heart rate into series.
+const SERIES_AGE_DAYS = 100;
+
+function generateDay(nowMs: number, ageDays: number): Recording[] {
+    const day = subDays(startOfDay(nowMs), ageDays);
     const dayNumber = differenceInCalendarDays(day, PLAN_START_MONDAY);
     const cycleIndex = dayNumber % PLAN_CYCLE.length;
-    const sessionType = PLAN_CYCLE[cycleIndex];
+    const isRecent = ageDays < LAST_SEVEN_DAYS.length;
+    const sessionType = isRecent ? LAST_SEVEN_DAYS[ageDays] : PLAN_CYCLE[cycleIndex];
     if (!sessionType) return [];
 
     const startMinute = 6 * 60 + Math.floor(90 * createRandom(dayNumber)());
-    const { workout, listSamples } = simulateRun(
-        sessionType,
-        addMinutes(day, startMinute).getTime(),
-        dayNumber,
-    );
-    if (cycleIndex === NO_BOUNDS_INDEX)
-        return [{ workout: { ...workout, zoneBoundsBpm: null }, listSamples }];
-    if (cycleIndex === SHORT_HEART_RATE_INDEX)
-        return [{ workout, listSamples: () => listSamples().slice(0, 12) }];
-    return [{ workout, listSamples }];
+    const recording = simulateRun(sessionType, addMinutes(day, startMinute).getTime(), dayNumber);
+    if (recording.workout.endMs > nowMs)
+        return [simulateRun(sessionType, day.getTime(), dayNumber)];
+    if (isRecent) return [recording];
+
+    if (cycleIndex === SHORT_HEART_RATE_INDEX) {
+        return [{ ...recording, listSamples: () => recording.listSamples().slice(0, 12) }];
+    }
+    return [ageDays < SERIES_AGE_DAYS ? recording : { ...recording, recordLayout: SERIES_LAYOUT }];
 }
 
-/** Returns two years of training up to now, newest first. A date always gives the same run. */
+/** Returns two years of training, newest first. Today has a run at any hour. */
 export function generateTraining(): Recording[] {
     const nowMs = Date.now();
-    return Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
-        subDays(startOfDay(nowMs), index),
-    )
-        .flatMap(generateDay)
-        .filter(({ workout }) => workout.endMs <= nowMs);
+    return Array.from({ length: HISTORY_DAY_COUNT }, (_, ageDays) => {
+        const recordings = generateDay(nowMs, ageDays);
+        return ageDays < NO_BOUNDS_AGE_DAYS ? recordings : recordings.map(removeZoneBounds);
+    }).flat();
 }

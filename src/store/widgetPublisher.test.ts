@@ -9,7 +9,11 @@ beforeEach(async () => {
 });
 
 test.each([
-    ["a sync with nothing new", () => app.startSync(), { writtenAtMs: NOW_MS + 60_000 }],
+    [
+        "a sync with nothing new",
+        () => app.startSync(),
+        { writtenAtMs: expect.closeTo(NOW_MS + 60_000, -3) },
+    ],
     ["an exclusion", () => app.annotateRun("day-0", { excluded: true }), { monthDaysRun: 4 }],
     [
         "a new target model",

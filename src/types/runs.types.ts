@@ -1,15 +1,8 @@
-import type { Workout } from "@/src/types/health.types";
+import type { MeasuredHeartRate, Workout } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
-import type { HeartRateHistogram, ZoneThresholds, ZoneValues } from "@/src/types/zones.types";
+import type { ZoneThresholds, ZoneValues } from "@/src/types/zones.types";
 
 export type RunCharacter = "easy" | "mixed" | "moderate" | "hard";
-
-export type MeasuredHeartRate = HeartRateHistogram & {
-    /** The part of the histogram that comes from copies of sparse readings. */
-    estimatedSec: number;
-    /** The mean length of the gaps that copies fill, or 0 without copies. */
-    readingIntervalSec: number;
-};
 
 /** Time in the zones of the run's recorded bounds. It cannot be split by other bounds. */
 export type FixedZoneTime = { fixedZoneSec: ZoneValues };
@@ -33,8 +26,16 @@ export type RunZones = {
     character: RunCharacter;
 };
 
-/** A stored run under the zones in effect. */
-export type Run = StoredRun & { heartRateSec: number } & (RunZones | { hasZoneData: false });
+export type RunLocalTime = {
+    /** The time that reads, in the phone's time zone, as the start did on the runner's clock. */
+    localStartMs: number;
+    /** Assigns the run to its periods: `localStartMs`, but no later than today. */
+    periodTimeMs: number;
+};
+
+/** A stored run under the zones and the time zone in effect. */
+export type Run = StoredRun &
+    RunLocalTime & { heartRateSec: number } & (RunZones | { hasZoneData: false });
 
 export type ZonedRun = Extract<Run, RunZones>;
 
@@ -50,7 +51,7 @@ export type RunEntry = AnnotationValues & { run: Run; recordingCount: number };
 /** Totals, shapes and day colours use counted entries only. */
 export type CountedEntry = RunEntry & { run: ZonedRun; excluded: false };
 
-/** Every run that screens show, ascending by start time. */
+/** Every run that screens show, ascending by `periodTimeMs`. */
 export type RunLog = readonly RunEntry[];
 
 export type PeriodSummary = {

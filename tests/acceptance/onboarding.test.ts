@@ -39,11 +39,14 @@ describe("1. First launch, permission granted", () => {
 });
 
 describe("2. Permission denied", () => {
-    test("Balance shows the no-access state", async () => {
-        await renderOnboardedApp([buildRecording("2027-01-12T08:00")], { status: "denied" });
+    test.each([
+        ["healthkit", "Can’t see your health data"],
+        ["health-connect", "No access to your health data"],
+    ])("Balance shows the no-access state of %s", async (store, expectedTitle) => {
+        await renderOnboardedApp([buildRecording("2027-01-12T08:00")], { store, status: "denied" });
 
         expect(screen.getByRole("heading", { name: "Balance" })).toBeVisible();
-        expect(screen.getByText("No access to your health data")).toBeVisible();
+        expect(screen.getByText(expectedTitle)).toBeVisible();
     });
 
     test("its button opens the system settings", async () => {
@@ -69,7 +72,9 @@ describe("12. Wipe", () => {
         expect(device.storedValues.size).toBe(0);
     });
 
-    test("the health store still contains the workouts", async () => {
-        expect(await device.healthSource.listWorkoutIds()).toEqual(["run-2027-01-12T08:00"]);
+    test("connecting again imports the workouts, which the health store still contains", async () => {
+        await pressButton("Connect health data");
+
+        expect(screen.getByText(/^1 run · 30 min/)).toBeVisible();
     });
 });

@@ -40,12 +40,17 @@ function buildWorkout(start, zoneMinutes, overrides) {
     };
 }
 
-/** Builds a workout with a sample every 5 s that spends `zoneMinutes` in Zones 1 to 5. */
-export function buildRecording(start, { zoneMinutes = DEFAULT_ZONE_MINUTES, ...overrides } = {}) {
+/** Builds a workout with a sample every `intervalSec` that spends `zoneMinutes` in Zones 1 to 5. */
+export function buildRecording(
+    start,
+    { zoneMinutes = DEFAULT_ZONE_MINUTES, intervalSec = 5, ...overrides } = {},
+) {
     const workout = buildWorkout(start, zoneMinutes, overrides);
     const samples = toSeconds(zoneMinutes)
-        .flatMap((seconds, zoneIndex) => Array(seconds / 5).fill(ZONE_MIDPOINTS_BPM[zoneIndex]))
-        .map((bpm, index) => ({ timestampMs: workout.startMs + index * 5000, bpm }));
+        .flatMap((seconds, zoneIndex) =>
+            Array(seconds / intervalSec).fill(ZONE_MIDPOINTS_BPM[zoneIndex]),
+        )
+        .map((bpm, index) => ({ timestampMs: workout.startMs + index * intervalSec * 1000, bpm }));
     return { workout, listSamples: () => samples };
 }
 
@@ -82,7 +87,7 @@ export function buildRun(
         importGeneration: 1,
         ...buildWorkout(start, zoneMinutes, overrides),
     };
-    return deriveRun(storedRun, myZones);
+    return deriveRun(storedRun, myZones, Infinity);
 }
 
 export function buildMyZones(thresholdsBpm, { overridesRecordedBounds = false } = {}) {

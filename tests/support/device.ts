@@ -1,5 +1,5 @@
-import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
 import { createFakeHealthData } from "@/dev/fakes/healthData";
+import { createHealthSource } from "@/dev/fakes/healthSources";
 import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
 import { createFakeDisk, createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
 import { createMemoryWidgetBridge } from "@/dev/fakes/memoryWidgetBridge";
@@ -12,7 +12,7 @@ function spyOnMethods(methods) {
 }
 
 /** Creates `AppDependencies` from fakes, with the state behind them, which outlives a launch. */
-export function createDevice({ storedValues, ...healthOverrides } = {}) {
+export function createDevice({ store = "healthkit", storedValues, ...healthOverrides } = {}) {
     const healthData = createFakeHealthData(healthOverrides);
     const disk = createFakeDisk(storedValues);
     const keyValueStore = spyOnMethods(createMemoryKeyValueStore(disk));
@@ -21,7 +21,7 @@ export function createDevice({ storedValues, ...healthOverrides } = {}) {
         disk,
         storedValues: disk.values,
         keyValueStore,
-        healthSource: spyOnMethods(createFakeHealthSource(healthData)),
+        healthSource: spyOnMethods(createHealthSource(store, healthData)),
         storage: createAppStorage(keyValueStore),
         widgetBridge: createMemoryWidgetBridge(),
         diagnostics: createMemoryDiagnostics(),

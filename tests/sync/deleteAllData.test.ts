@@ -6,7 +6,7 @@ async function deleteDuringImport() {
     const device = createDevice({ recordings: buildDailyRecordings(40, { zoneBoundsBpm: null }) });
     device.storedValues.set("other-library:key", "value");
     const app = await launchStores(device);
-    interceptCall(device.healthSource.listHeartRateSamples, 25, app.deleteAllData);
+    interceptCall(device.healthSource.readHeartRate, 25, app.deleteAllData);
     await app.connectHealthData();
     await app.flushWrites();
     return { device, app };
@@ -19,7 +19,7 @@ test("deleting during an import leaves only the keys of other libraries", async 
 
 test("deleting during an import stops further reads", async () => {
     const { device } = await deleteDuringImport();
-    expect(device.healthSource.listHeartRateSamples).toHaveBeenCalledTimes(28);
+    expect(device.healthSource.readHeartRate).toHaveBeenCalledTimes(28);
 });
 
 test("deleting during an import leaves no widget snapshot", async () => {

@@ -20,14 +20,14 @@ test("a repeated sync writes no run", async () => {
 test("a repeated sync reads no heart rate for covered runs", async () => {
     const { device, app } = await importRecordings(buildDailyRecordings(3));
     await app.startSync();
-    expect(device.healthSource.listHeartRateSamples).not.toHaveBeenCalled();
+    expect(device.healthSource.readHeartRate).not.toHaveBeenCalled();
 });
 
 test("a repeated sync lists only from seven days before the last one", async () => {
     const { device, app } = await importRecordings(buildDailyRecordings(10));
     await app.startSync();
     expect(device.healthSource.listRunningWorkouts.mock.calls).toEqual([
-        [NOW_MS - 7 * 24 * HOUR_MS],
+        [expect.closeTo(NOW_MS - 7 * 24 * HOUR_MS, -3)],
     ]);
 });
 

@@ -36,7 +36,7 @@ test("turning the override off restores recorded bounds", async () => {
 test("a change of zones reads no heart rate", async () => {
     const { device, app } = await importRecordings(buildDailyRecordings(2));
     await app.setMyZones(ZONE_2_THRESHOLDS, OVERRIDE);
-    expect(device.healthSource.listHeartRateSamples).not.toHaveBeenCalled();
+    expect(device.healthSource.readHeartRate).not.toHaveBeenCalled();
 });
 
 test("a change of zones writes one record", async () => {

@@ -1,4 +1,3 @@
-import { createFakeHealthSource } from "@/dev/fakes/fakeHealthSource";
 import { createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
 import { createAppStorage } from "@/src/services/storage/storage.service";
 import { SyncError } from "@/src/services/sync/syncError";
@@ -10,7 +9,7 @@ import { launchStores } from "@/tests/support/launchStores";
 function createFaultyDevice(faults) {
     const device = createDevice();
 
-    for (const [name, method] of Object.entries(createFakeHealthSource(device.healthData))) {
+    for (const [name, method] of Object.entries(device.healthSource)) {
         device.healthSource[name] = async (...args) => {
             if (faults.remainingCallCount-- === 0) {
                 if (faults.kind === "error") throw new Error("Injected read failure");

@@ -4,7 +4,7 @@ import { readWorkout } from "@/src/services/sync/readWorkout";
 import { requireAccess } from "@/src/services/sync/requireAccess";
 import { createRunBatch } from "@/src/services/sync/runBatch";
 import type { SyncContext } from "@/src/services/sync/sync.types";
-import type { Workout } from "@/src/types/health.types";
+import type { HealthAccess, Workout } from "@/src/types/health.types";
 import { splitIntoChunks } from "@/src/utils/collections/arrays";
 import { buildStoredRun, type WorkoutRead } from "@/src/utils/sync/storedRun";
 import { isReadable } from "@/src/utils/sync/syncDecisions";
@@ -20,10 +20,11 @@ function hasHeartRate({ heartRate }: WorkoutRead): boolean {
 async function readWorkoutGroup(
     context: SyncContext,
     workouts: Workout[],
+    accessAtStart: HealthAccess,
     onResult: (result: WorkoutRead) => void,
 ): Promise<void> {
     const reads = await Promise.allSettled(
-        workouts.map((workout) => readWorkout(context.healthSource, workout)),
+        workouts.map((workout) => readWorkout(context.healthSource, workout, accessAtStart)),
     );
     const results = reads.filter((read) => read.status === "fulfilled").map((read) => read.value);
     results.filter(hasHeartRate).forEach(onResult);
@@ -42,6 +43,7 @@ async function readWorkoutGroup(
 export async function importWorkouts(
     context: SyncContext,
     workouts: Workout[],
+    accessAtStart: HealthAccess,
 ): Promise<{ newFailureCount: number }> {
     const { record, cachedRuns, signal } = context;
     const batch = createRunBatch(context.saveRuns);
@@ -62,7 +64,7 @@ export async function importWorkouts(
         for (const group of splitIntoChunks(workouts, MAX_CONCURRENT_READS)) {
             if (signal.aborted) break;
             context.onProgress({ completedCount, totalCount: workouts.length });
-            await readWorkoutGroup(context, group, addResult);
+            await readWorkoutGroup(context, group, accessAtStart, addResult);
             completedCount += group.length;
             if (batch.isFlushDue()) await batch.flushUpdates();
         }

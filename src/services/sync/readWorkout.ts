@@ -1,13 +1,15 @@
 import { SyncError } from "@/src/services/sync/syncError";
-import type { HealthSource, Workout } from "@/src/types/health.types";
+import type { HealthAccess, HealthSource, Workout } from "@/src/types/health.types";
 import { NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
 import { hasValidLength } from "@/src/utils/runs/workoutLimits";
 import type { WorkoutRead } from "@/src/utils/sync/storedRun";
-import { buildHeartRateHistogram } from "@/src/utils/zones/heartRateHistogram";
-import { normalizeHeartRateSamples } from "@/src/utils/zones/heartRateSamples";
 
 /** Rejects only with a `SyncError`. After any other error, it returns what was read before it. */
-export async function readWorkout(source: HealthSource, workout: Workout): Promise<WorkoutRead> {
+export async function readWorkout(
+    source: HealthSource,
+    workout: Workout,
+    access: HealthAccess,
+): Promise<WorkoutRead> {
     const result: WorkoutRead = {
         workout,
         heartRate: NO_HEART_RATE,
@@ -17,12 +19,8 @@ export async function readWorkout(source: HealthSource, workout: Workout): Promi
     if (!hasValidLength(workout)) return result;
 
     try {
-        const samples = await source.listHeartRateSamples(workout.startMs, workout.endMs);
-        result.heartRate = {
-            ...NO_HEART_RATE,
-            ...buildHeartRateHistogram(workout, normalizeHeartRateSamples(samples)),
-        };
-        result.distanceM ??= await source.getDistanceM(workout);
+        result.heartRate = (await source.readHeartRate(workout, access)).heartRate;
+        if (access.canQueryDistance) result.distanceM ??= await source.getDistanceM(workout);
     } catch (error) {
         if (error instanceof SyncError) throw error;
         result.error = error instanceof Error ? error : new Error(String(error));

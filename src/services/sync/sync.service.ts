@@ -15,17 +15,18 @@ export async function syncRuns(context: SyncContext): Promise<SyncOutcome> {
     const { healthSource, record, cachedRuns } = context;
     try {
         const accessBefore = await requireAccess(context);
-        const workoutIds = await healthSource.listWorkoutIds();
+        const oldestMs = accessBefore.readableSinceMs ?? 0;
+        const workoutIds = await healthSource.listWorkoutIds(oldestMs);
 
         const sinceMs = getListingStartMs(record, cachedRuns.values());
-        let workouts = await healthSource.listRunningWorkouts(sinceMs);
+        let workouts = await healthSource.listRunningWorkouts(Math.max(sinceMs ?? 0, oldestMs));
         if (sinceMs !== null && hasUnlistedWorkout(workoutIds, workouts, cachedRuns)) {
-            workouts = await healthSource.listRunningWorkouts(null);
+            workouts = await healthSource.listRunningWorkouts(oldestMs);
         }
         const accessAfter = await requireAccess(context);
 
         const workoutsToRead = selectWorkoutsToRead(workouts, cachedRuns, record);
-        const { newFailureCount } = await importWorkouts(context, workoutsToRead);
+        const { newFailureCount } = await importWorkouts(context, workoutsToRead, accessAfter);
 
         // Removal comes last, so that a run that returned under a new id is never absent.
         const deletedIds = selectDeletedRunIds(

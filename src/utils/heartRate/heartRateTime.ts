@@ -1,4 +1,5 @@
-import type { MeasuredHeartRate, StoredRun } from "@/src/types/runs.types";
+import type { MeasuredHeartRate } from "@/src/types/health.types";
+import type { StoredRun } from "@/src/types/runs.types";
 import { sumValues } from "@/src/utils/collections/arrays";
 
 type HeartRate = StoredRun["heartRate"];
@@ -20,6 +21,11 @@ export function isHistogram(heartRate: HeartRate): heartRate is MeasuredHeartRat
 /** Returns the weighted time, estimated time included. It does not depend on zone bounds. */
 export function getHeartRateSec(heartRate: HeartRate): number {
     return sumValues(isHistogram(heartRate) ? heartRate.durationsSec : heartRate.fixedZoneSec);
+}
+
+/** Whether copies of sparse readings make up over a fifth of the time. */
+export function isEstimated(heartRate: HeartRate): boolean {
+    return isHistogram(heartRate) && 5 * heartRate.estimatedSec > getHeartRateSec(heartRate);
 }
 
 export function hasEnoughHeartRate(

@@ -26,7 +26,7 @@ export function buildBalance(
 
     const currentEndMs = getPeriod(todayMs, period.granularity, weekStart).endMs;
     const latestEntry = runLog.findLast(
-        (entry) => isCounted(entry) && entry.run.startMs < currentEndMs,
+        (entry) => isCounted(entry) && entry.run.periodTimeMs < currentEndMs,
     );
 
     return {
@@ -34,7 +34,7 @@ export function buildBalance(
         hasDriftWarning: containsTime(period, todayMs) && exceedsZone3Limit(currentWeek.zoneSec),
         zone3Sources: selectZone3Sources(countedRuns, summary.zoneSec),
         latestPeriodWithData: latestEntry
-            ? getPeriod(latestEntry.run.startMs, period.granularity, weekStart)
+            ? getPeriod(latestEntry.run.periodTimeMs, period.granularity, weekStart)
             : null,
     };
 }

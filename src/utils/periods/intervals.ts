@@ -8,8 +8,16 @@ export function compareByStart(first: TimeInterval, second: TimeInterval): numbe
     return first.startMs - second.startMs;
 }
 
+/** Returns 0 for disjoint intervals. */
+export function getOverlapMs(first: TimeInterval, second: TimeInterval): number {
+    return Math.max(
+        0,
+        Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs),
+    );
+}
+
 function overlapsByHalf(first: TimeInterval, second: TimeInterval, lengthMs: number): boolean {
-    const overlapMs = Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs);
+    const overlapMs = getOverlapMs(first, second);
     return overlapMs > 0 && 2 * overlapMs >= lengthMs;
 }
 

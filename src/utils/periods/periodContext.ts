@@ -6,7 +6,7 @@ import { getPeriod } from "@/src/utils/periods/periods";
 export type PeriodContext = { runLog: RunLog; todayMs: number; weekStart: WeekStart };
 
 export function getOldestMs({ runLog, todayMs }: PeriodContext): number {
-    return Math.min(runLog.at(0)?.run.startMs ?? todayMs, todayMs);
+    return runLog.at(0)?.run.periodTimeMs ?? todayMs;
 }
 
 /** Returns the period that contains `anchorMs`, limited to those from the oldest run to today. */

@@ -32,5 +32,5 @@ export function summarizePeriod(runLog: RunLog, period: TimeInterval): PeriodSum
 /** Counts days with a non-excluded run, with or without zone data. */
 export function countDaysRun(runLog: RunLog, period: TimeInterval): number {
     const entries = listEntries(runLog, period).filter((entry) => !entry.excluded);
-    return new Set(entries.map(({ run }) => startOfDay(run.startMs).getTime())).size;
+    return new Set(entries.map(({ run }) => startOfDay(run.periodTimeMs).getTime())).size;
 }

@@ -37,5 +37,7 @@ function inheritAnnotations(entries: RunLog, annotations: AnnotationsByRunId): v
 export function buildRunLog(sortedRuns: readonly Run[], annotations: AnnotationsByRunId): RunLog {
     const entries = sortedRuns.map((run) => createEntry(run, annotations.get(run.id)));
     inheritAnnotations(entries, annotations);
-    return mergeDuplicates(entries);
+    return mergeDuplicates(entries).sort(
+        (first, second) => first.run.periodTimeMs - second.run.periodTimeMs,
+    );
 }

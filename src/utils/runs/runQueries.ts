@@ -1,24 +1,13 @@
 import type { CountedEntry, RunEntry, RunLog } from "@/src/types/runs.types";
 import type { TimeInterval } from "@/src/types/time.types";
 import type { MyZones, ZoneThresholds } from "@/src/types/zones.types";
+import { findPartitionIndex } from "@/src/utils/collections/arrays";
 
-/** Binary search for the index of the first entry that starts at or after `timeMs`. */
-function findStartIndex(runLog: RunLog, timeMs: number): number {
-    let lowIndex = 0;
-    let highIndex = runLog.length;
-    while (lowIndex < highIndex) {
-        const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-        if (runLog[middleIndex].run.startMs < timeMs) lowIndex = middleIndex + 1;
-        else highIndex = middleIndex;
-    }
-    return lowIndex;
-}
-
-/** Returns the entries whose run starts inside `interval`. */
+/** Returns the entries whose run belongs to `interval`. */
 export function listEntries(runLog: RunLog, interval: TimeInterval): RunEntry[] {
     return runLog.slice(
-        findStartIndex(runLog, interval.startMs),
-        findStartIndex(runLog, interval.endMs),
+        findPartitionIndex(runLog, (entry) => entry.run.periodTimeMs < interval.startMs),
+        findPartitionIndex(runLog, (entry) => entry.run.periodTimeMs < interval.endMs),
     );
 }
 

@@ -6,6 +6,7 @@ import {
     isHistogram,
 } from "@/src/utils/heartRate/heartRateTime";
 import { getRunCharacter } from "@/src/utils/runs/runCharacter";
+import { getLocalStartMs } from "@/src/utils/runs/runLocalTime";
 import { getOpenBounds, getZoneThresholds } from "@/src/utils/zones/zoneBounds";
 import { computeZoneSec } from "@/src/utils/zones/zoneTime";
 
@@ -37,10 +38,19 @@ function computeRunZones(run: StoredRun, myZones: MyZones | null): RunZones | ty
     return run.zoneBoundsBpm ? applyBounds(run, run.zoneBoundsBpm, "workout") : NO_ZONES;
 }
 
-export function deriveRun(run: StoredRun, myZones: MyZones | null): Run {
+/** `todayEndMs` is the last millisecond of the current day. */
+export function deriveRun(run: StoredRun, myZones: MyZones | null, todayEndMs: number): Run {
     const heartRateSec = getHeartRateSec(run.heartRate);
-    const hasHeartRate = hasEnoughHeartRate(run.heartRate, heartRateSec);
-    return { ...run, heartRateSec, ...(hasHeartRate ? computeRunZones(run, myZones) : NO_ZONES) };
+    const localStartMs = getLocalStartMs(run);
+    return {
+        ...run,
+        heartRateSec,
+        localStartMs,
+        periodTimeMs: Math.min(localStartMs, todayEndMs),
+        ...(hasEnoughHeartRate(run.heartRate, heartRateSec)
+            ? computeRunZones(run, myZones)
+            : NO_ZONES),
+    };
 }
 
 /** Whether `run` lacks zone data only because it has no bounds. */

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import type { Workout } from "@/src/types/health.types";
-import type { MeasuredHeartRate, ReadStatus, StoredRun } from "@/src/types/runs.types";
+import type { MeasuredHeartRate, Workout } from "@/src/types/health.types";
+import type { ReadStatus, StoredRun } from "@/src/types/runs.types";
 import { getHeartRateSec, isHistogram } from "@/src/utils/heartRate/heartRateTime";
 import { getMeanBpm } from "@/src/utils/zones/heartRateHistogram";
 

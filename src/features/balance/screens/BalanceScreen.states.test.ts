@@ -18,11 +18,7 @@ const WEEK_SUMMARY = "3 runs · 1 h 30 min so far";
 
 async function startImportBlockedAt(readNumber) {
     const device = createDevice({ recordings: buildDailyRecordings(30) });
-    interceptCall(
-        device.healthSource.listHeartRateSamples,
-        readNumber,
-        () => new Promise(() => {}),
-    );
+    interceptCall(device.healthSource.readHeartRate, readNumber, () => new Promise(() => {}));
     await completeOnboarding(device);
 }
 

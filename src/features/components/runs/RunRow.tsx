@@ -15,7 +15,7 @@ export function RunRow({ run, children }: Props): ReactElement {
     const distance = run.distanceM !== null && formatDistance(run.distanceM, distanceUnit);
     return (
         <ListRow
-            title={formatDate(run.startMs, "weekdayDayMonth")}
+            title={formatDate(run.localStartMs, "weekdayDayMonth")}
             subtitle={joinDetails([distance, formatDuration(run.durationSec)])}
             onPress={() => navigation.navigate("RunDetail", { runId: run.id })}
         >

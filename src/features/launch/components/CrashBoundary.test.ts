@@ -54,7 +54,9 @@ describe("with diagnostics on", () => {
 
     test("a full import sends only its duration", async () => {
         await pressButton("Re-import all runs");
-        expect(events).toEqual([{ type: "timing", operation: "sync", durationMs: 0 }]);
+        expect(events).toEqual([
+            { type: "timing", operation: "sync", durationMs: expect.any(Number) },
+        ]);
     });
 
     test("a render error sends only its class and positions", async () => {

@@ -29,11 +29,11 @@ export function RunSummarySection({
         <>
             <View>
                 <AppText variant="title" role="heading">
-                    {formatDate(run.startMs, "fullDate")}
+                    {formatDate(run.localStartMs, "fullDate")}
                 </AppText>
                 <View style={styles.row}>
                     <AppText color="secondaryText">
-                        Started at {formatDate(run.startMs, "time")}
+                        Started at {formatDate(run.localStartMs, "time")}
                     </AppText>
                     {run.hasZoneData && <StatusBadge status={run.character} />}
                 </View>

@@ -1,4 +1,5 @@
 import { openURL } from "expo-linking";
+import { type Permission, PermissionsAndroid } from "react-native";
 import * as HealthConnect from "react-native-health-connect";
 
 import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
@@ -6,7 +7,13 @@ import type { HealthConnectClient } from "@/src/services/health/healthConnect/he
 const STORE_LISTING_URL =
     "https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata";
 
-export const healthConnectClient: HealthConnectClient = HealthConnect;
+// The library never reports this permission. React Native checks any name, but does not type this one.
+const HISTORY_PERMISSION = "android.permission.health.READ_HEALTH_DATA_HISTORY" as Permission;
+
+export const healthConnectClient: HealthConnectClient = {
+    ...HealthConnect,
+    hasHistoryPermission: () => PermissionsAndroid.check(HISTORY_PERMISSION),
+};
 
 /** Without a usable Health Connect, its settings activity does not exist and starting it throws. */
 export async function openHealthConnect(): Promise<void> {

@@ -1,11 +1,10 @@
 import type { ExerciseType, RecordResult } from "react-native-health-connect";
 
-import { selectDensestSource } from "@/src/services/health/heartRateSources";
-import type { HeartRateSample, Workout } from "@/src/types/health.types";
+import type { Workout } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
-import { sumValues } from "@/src/utils/collections/arrays";
-import { getLengthMs, mergeIntervals } from "@/src/utils/periods/intervals";
-import { containsTime } from "@/src/utils/periods/periods";
+import { getOrCreateList, sumValues } from "@/src/utils/collections/arrays";
+import type { SamplesByWriter } from "@/src/utils/heartRate/writerSelection";
+import { getLengthMs, getOverlapMs, mergeIntervals } from "@/src/utils/periods/intervals";
 
 const RUNNING: typeof ExerciseType.RUNNING = 56;
 const RUNNING_TREADMILL: typeof ExerciseType.RUNNING_TREADMILL = 57;
@@ -29,7 +28,8 @@ function mapSession(session: RecordResult<"ExerciseSession">): Workout {
         ...interval,
         id,
         sourceId: dataOrigin,
-        utcOffsetSec: null,
+        // A writer can use 0 for an unknown offset.
+        utcOffsetSec: session.startZoneOffset?.totalSeconds || null,
         durationSec: (getLengthMs(interval) - sumValues(pauses.map(getLengthMs))) / 1000,
         distanceM: null,
         avgHr: null,
@@ -49,17 +49,27 @@ export function mapRunningSessions(sessions: RecordResult<"ExerciseSession">[]):
 export function mapHeartRateRecords(
     records: RecordResult<"HeartRate">[],
     range: TimeInterval,
-): HeartRateSample[] {
-    const groups = records
-        .filter((record) => Date.parse(record.endTime) >= range.startMs)
-        .map(({ metadata, samples }) => ({
-            sourceId: metadata?.dataOrigin ?? "",
-            entries: samples
-                .map((sample) => ({
-                    timestampMs: Date.parse(sample.time),
-                    bpm: sample.beatsPerMinute,
-                }))
-                .filter((sample) => containsTime(range, sample.timestampMs)),
-        }));
-    return selectDensestSource(groups);
+): SamplesByWriter {
+    const samplesByWriter: SamplesByWriter = new Map();
+    for (const { endTime, metadata, samples } of records) {
+        if (Date.parse(endTime) < range.startMs) continue;
+        const writerSamples = getOrCreateList(samplesByWriter, metadata?.dataOrigin ?? "");
+        for (let index = 0; index < samples.length; index++) {
+            const { time, beatsPerMinute } = samples[index];
+            writerSamples.push({ timestampMs: Date.parse(time), bpm: beatsPerMinute });
+        }
+    }
+    return samplesByWriter;
+}
+
+/** A record that extends past `range` counts in proportion to its time inside it. */
+export function sumDistanceM(records: RecordResult<"Distance">[], range: TimeInterval): number {
+    const distancesM = records.map((record) => {
+        const interval = mapInterval(record);
+        return (
+            (record.distance.inMeters * getOverlapMs(interval, range)) /
+            Math.max(1, getLengthMs(interval))
+        );
+    });
+    return sumValues(distancesM);
 }

@@ -1,21 +1,24 @@
-import { millisecondsInDay } from "date-fns/constants";
 import type { SdkAvailabilityStatus } from "react-native-health-connect";
 
+import { buildAccess } from "@/src/services/health/healthAccess";
 import {
-    mapHeartRateRecords,
     mapRunningSessions,
+    sumDistanceM,
 } from "@/src/services/health/healthConnect/healthConnect.mapper";
 import type { HealthConnectClient } from "@/src/services/health/healthConnect/healthConnect.types";
-import { rethrowReadError } from "@/src/services/health/healthConnect/healthConnectErrors";
+import { callHealthConnect } from "@/src/services/health/healthConnect/healthConnectCall";
+import { readHeartRate } from "@/src/services/health/healthConnect/heartRateReader";
 import {
     buildTimeFilter,
-    createRecordReader,
+    probeHistoryLimit,
+    readAllRecords,
 } from "@/src/services/health/healthConnect/recordReader";
-import type { HealthAccessStatus, HealthSource, Workout } from "@/src/types/health.types";
+import type { HealthSource, Workout } from "@/src/types/health.types";
+
+type Permissions = Parameters<HealthConnectClient["requestPermission"]>[0];
 
 const SDK_AVAILABLE: typeof SdkAvailabilityStatus.SDK_AVAILABLE = 3;
-const REQUIRED_RECORD_TYPES = ["ExerciseSession", "HeartRate"] as const;
-const REQUESTED_PERMISSIONS: Parameters<HealthConnectClient["requestPermission"]>[0] = [
+const REQUESTED_PERMISSIONS: Permissions = [
     { accessType: "read", recordType: "ExerciseSession" },
     { accessType: "read", recordType: "HeartRate" },
     { accessType: "read", recordType: "Distance" },
@@ -25,71 +28,69 @@ const REQUESTED_PERMISSIONS: Parameters<HealthConnectClient["requestPermission"]
 // After this many denials, Android stops showing the permission prompt.
 const MAX_DENIAL_COUNT = 2;
 
-// The time filter tests a record's start, and one record can hold most of a day of samples.
-const HEART_RATE_LOOKBACK_MS = millisecondsInDay;
+function canReadType(permissions: Permissions, type: string): boolean {
+    return permissions.some(
+        ({ accessType, recordType }) => accessType === "read" && recordType === type,
+    );
+}
+
+function canReadRuns(permissions: Permissions): boolean {
+    return canReadType(permissions, "ExerciseSession") && canReadType(permissions, "HeartRate");
+}
 
 export function createHealthConnectSource(client: HealthConnectClient): HealthSource {
-    const reader = createRecordReader(client);
     let denialCount = 0;
 
-    async function hasReadPermissions(recordTypes: readonly string[]): Promise<boolean> {
-        const granted = await client.getGrantedPermissions();
-        return recordTypes.every((type) =>
-            granted.some(
-                ({ accessType, recordType }) => accessType === "read" && recordType === type,
-            ),
+    /** Returns false if Health Connect is missing or needs an update. */
+    async function initializeClient(): Promise<boolean> {
+        const sdkStatus = await callHealthConnect(client.getSdkStatus());
+        return sdkStatus === SDK_AVAILABLE && callHealthConnect(client.initialize());
+    }
+
+    async function listRunningWorkouts(sinceMs: number): Promise<Workout[]> {
+        const timeRangeFilter = buildTimeFilter(sinceMs);
+        return mapRunningSessions(
+            await readAllRecords(client, "ExerciseSession", { timeRangeFilter }),
         );
-    }
-
-    async function readStatus(): Promise<HealthAccessStatus> {
-        if ((await client.getSdkStatus()) !== SDK_AVAILABLE) return "unavailable";
-        await client.initialize();
-        return (await hasReadPermissions(REQUIRED_RECORD_TYPES)) ? "granted" : "denied";
-    }
-
-    async function listRunningWorkouts(sinceMs: number | null): Promise<Workout[]> {
-        return mapRunningSessions(await reader.readAllRecords("ExerciseSession", sinceMs ?? 0));
     }
 
     return {
         async requestAccess() {
-            if ((await readStatus()) === "unavailable") return "unavailable";
+            if (!(await initializeClient())) return "unavailable";
             await client.requestPermission(REQUESTED_PERMISSIONS);
-            const status = await readStatus();
-            if (status === "denied") denialCount++;
-            return status;
+            if (canReadRuns(await callHealthConnect(client.getGrantedPermissions())))
+                return "granted";
+            denialCount++;
+            return "denied";
         },
         async getAccess() {
-            const status = await readStatus();
-            return {
-                status,
-                canRequestAccess: status === "denied" && denialCount < MAX_DENIAL_COUNT,
-                readableSinceMs: status === "granted" ? await reader.probeReadableSinceMs() : null,
-            };
+            if (!(await initializeClient())) return buildAccess("unavailable");
+            const permissions = await callHealthConnect(client.getGrantedPermissions());
+            if (!canReadRuns(permissions)) {
+                return buildAccess("denied", { canRequestAccess: denialCount < MAX_DENIAL_COUNT });
+            }
+            const hasFullHistory = await callHealthConnect(client.hasHistoryPermission());
+            return buildAccess("granted", {
+                canQueryDistance: canReadType(permissions, "Distance"),
+                ...(hasFullHistory ? {} : await probeHistoryLimit(client)),
+            });
         },
         listRunningWorkouts,
-        async listWorkoutIds() {
-            return (await listRunningWorkouts(null)).map((workout) => workout.id);
+        async listWorkoutIds(sinceMs) {
+            return (await listRunningWorkouts(sinceMs)).map((workout) => workout.id);
         },
-        async listHeartRateSamples(startMs, endMs) {
-            const records = await reader.readAllRecords(
-                "HeartRate",
-                startMs - HEART_RATE_LOOKBACK_MS,
-                endMs,
+        readHeartRate: (workout, access) => readHeartRate(client, workout, access),
+        async getDistanceM(workout) {
+            const filters = {
+                timeRangeFilter: buildTimeFilter(workout.startMs, workout.endMs),
+                dataOriginFilter: [workout.sourceId],
+            };
+            const { DISTANCE } = await callHealthConnect(
+                client.aggregateRecord({ recordType: "Distance", ...filters }),
             );
-            return mapHeartRateRecords(records, { startMs, endMs });
-        },
-        async getDistanceM({ startMs, endMs, sourceId }) {
-            if (!(await hasReadPermissions(["Distance"]))) return null;
-            const { DISTANCE } = await client
-                .aggregateRecord({
-                    recordType: "Distance",
-                    timeRangeFilter: buildTimeFilter(startMs, endMs),
-                    dataOriginFilter: [sourceId],
-                })
-                .catch(rethrowReadError);
-            // The library reports a missing aggregate as 0.
-            return DISTANCE.inMeters || null;
+            if (DISTANCE.inMeters > 0) return DISTANCE.inMeters;
+            // The aggregate is 0 for a writer that is not in the user's priority list.
+            return sumDistanceM(await readAllRecords(client, "Distance", filters), workout) || null;
         },
     };
 }

@@ -10,6 +10,8 @@ export type HealthKitWorkout = Pick<
     | "duration"
     | "totalDistance"
     | "events"
+    | "activities"
+    | "metadata"
     | "sourceRevision"
     | "getStatistic"
     | "dispose"
@@ -27,7 +29,7 @@ export type HeartRateEntry = TimeInterval & { bpm: number };
 
 /** Implemented by modules/mostly-easy/ios/HealthKitSupplementModule.swift. */
 export type HealthKitSupplement = {
-    /** Returns the ascending heart rate zones of running workouts, keyed by workout UUID. */
+    /** Returns the ascending heart rate zones of running and multisport workouts, keyed by workout UUID. */
     queryWorkoutZones(sinceMs: number): Promise<Partial<Record<string, RecordedZone[]>>>;
     /** Returns the entries of heart rate series in the range, keyed by sample UUID. */
     querySeriesEntries(

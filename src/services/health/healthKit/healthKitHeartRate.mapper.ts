@@ -1,42 +1,54 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
 import type {
     HealthKitSample,
     HeartRateEntry,
 } from "@/src/services/health/healthKit/healthKit.types";
-import { selectDensestSource } from "@/src/services/health/heartRateSources";
 import type { HeartRateSample } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
+import { getOrCreateList } from "@/src/utils/collections/arrays";
+import type { SamplesByWriter } from "@/src/utils/heartRate/writerSelection";
 import { MAX_SAMPLE_WEIGHT_MS } from "@/src/utils/zones/heartRateHistogram";
 
-/** Emits points at most 10 s apart, the last at the entry's end, so the weight cap loses no time. */
-function expandEntry(
+// A longer sample without series entries is an average, which says nothing about zones.
+const MAX_SAMPLE_LENGTH_MS = 15 * millisecondsInMinute;
+
+/** Adds points at most 10 s apart, the last at the entry's end, so the weight cap loses no time. */
+function appendEntry(
+    points: HeartRateSample[],
     { startMs, endMs, bpm }: HeartRateEntry,
     range: TimeInterval,
-): HeartRateSample[] {
-    const firstMs = Math.round(Math.max(startMs, range.startMs));
-    const lastMs = Math.round(Math.min(endMs, range.endMs));
-    const points: HeartRateSample[] = [];
-    for (let timestampMs = firstMs; timestampMs < lastMs; timestampMs += MAX_SAMPLE_WEIGHT_MS) {
-        points.push({ timestampMs, bpm });
+): void {
+    if (endMs > startMs) {
+        const lastMs = Math.min(endMs, range.endMs);
+        let timestampMs = Math.max(startMs, range.startMs);
+        for (; timestampMs < lastMs; timestampMs += MAX_SAMPLE_WEIGHT_MS) {
+            points.push({ timestampMs, bpm });
+        }
     }
-    points.push({ timestampMs: lastMs, bpm });
-    return points;
+    points.push({ timestampMs: endMs, bpm });
 }
 
 export function mapHealthKitHeartRate(
     samples: readonly HealthKitSample[],
     seriesEntriesByUuid: Partial<Record<string, HeartRateEntry[]>>,
     range: TimeInterval,
-): HeartRateSample[] {
-    const groups = samples.map(({ uuid, startDate, endDate, quantity, sourceRevision }) => {
-        const entries = seriesEntriesByUuid[uuid] ?? [
-            { startMs: startDate.getTime(), endMs: endDate.getTime(), bpm: quantity },
-        ];
-        return {
-            sourceId: sourceRevision.source.bundleIdentifier,
-            entries: entries.filter(
-                (entry) => entry.endMs >= range.startMs && entry.startMs < range.endMs,
-            ),
-        };
-    });
-    return selectDensestSource(groups).flatMap((entry) => expandEntry(entry, range));
+): SamplesByWriter {
+    const samplesByWriter: SamplesByWriter = new Map();
+    for (let index = 0; index < samples.length; index++) {
+        const { uuid, startDate, endDate, quantity: bpm, sourceRevision } = samples[index];
+        const points = getOrCreateList(samplesByWriter, sourceRevision.source.bundleIdentifier);
+        const startMs = startDate.getTime();
+        const endMs = endDate.getTime();
+        const seriesEntries = endMs > startMs && seriesEntriesByUuid[uuid];
+
+        if (seriesEntries) {
+            seriesEntries.forEach((entry) => appendEntry(points, entry, range));
+        } else if (endMs > startMs && endMs - startMs <= MAX_SAMPLE_LENGTH_MS) {
+            appendEntry(points, { startMs, endMs, bpm }, range);
+        } else {
+            points.push({ timestampMs: startMs, bpm });
+        }
+    }
+    return samplesByWriter;
 }
