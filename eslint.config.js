@@ -88,7 +88,7 @@ module.exports = defineConfig([
     },
     restrictImports("index.ts", ["App", "platform/"], ANY_PACKAGE),
     restrictImports("src/**", ["types/"], []),
-    restrictImports("src/utils/**", ["utils/", "types/"], ["date-fns"]),
+    restrictImports("src/utils/**", ["utils/", "types/"], ["date-fns", "fast-deep-equal"]),
     restrictImports("src/theme/**", ["theme/", "types/"], ANY_PACKAGE),
     restrictImports(
         "src/services/**",

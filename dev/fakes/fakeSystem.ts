@@ -40,6 +40,11 @@ export function createFakeSystem(healthData: FakeHealthData): {
 
     return {
         systemStore,
-        systemActions: { confirmAction, openHealthSettings, subscribeToUncaughtErrors },
+        systemActions: {
+            confirmAction,
+            openHealthSettings,
+            subscribeToUncaughtErrors,
+            setKeepAwake: async () => {},
+        },
     };
 }

@@ -4,9 +4,9 @@ import { AppState } from "react-native";
 
 import { useSelectionStore, useSyncStore } from "@/src/hooks/useStores";
 
-/** Syncs at launch and on each return to the app. Refreshes today then, and also at midnight. */
+/** Tells the sync whether the app is in the foreground. Refreshes today on each return and at midnight. */
 export function useForegroundRefresh(): void {
-    const startSync = useSyncStore((state) => state.startSync);
+    const setAppActive = useSyncStore((state) => state.setAppActive);
     const refreshToday = useSelectionStore((state) => state.refreshToday);
 
     useEffect(() => {
@@ -21,18 +21,22 @@ export function useForegroundRefresh(): void {
             );
         }
 
-        function handleForeground(): void {
+        function enterForeground(): void {
             refreshAndSchedule();
-            void startSync();
+            void setAppActive(true);
         }
 
-        handleForeground();
+        if (AppState.currentState === "background") void setAppActive(false);
+        else enterForeground();
+
+        // Reads still work in the "inactive" state, which is a system sheet or the app switcher.
         const subscription = AppState.addEventListener("change", (state) => {
-            if (state === "active") handleForeground();
+            if (state === "active") enterForeground();
+            if (state === "background") void setAppActive(false);
         });
         return () => {
             subscription.remove();
             clearTimeout(midnightTimer);
         };
-    }, [refreshToday, startSync]);
+    }, [refreshToday, setAppActive]);
 }

@@ -12,6 +12,7 @@ import { RunDetailScreen } from "@/src/features/runDetail/screens/RunDetailScree
 import { PrivacyScreen } from "@/src/features/settings/screens/PrivacyScreen";
 import { useDeepLinks } from "@/src/hooks/useDeepLinks";
 import { useForegroundRefresh } from "@/src/hooks/useForegroundRefresh";
+import { useImportWakeLock } from "@/src/hooks/useImportProgress";
 import { useSetting } from "@/src/hooks/useStores";
 import { TabNavigator } from "@/src/navigation/TabNavigator";
 import { useNavigationTheme } from "@/src/theme/useNavigationTheme";
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement {
     const navigation = useNavigationContainerRef<RootStackParams>();
     useDeepLinks(navigation);
     useForegroundRefresh();
+    useImportWakeLock();
 
     return (
         <NavigationContainer ref={navigation} theme={useNavigationTheme()}>

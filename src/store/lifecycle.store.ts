@@ -15,8 +15,8 @@ import { compareByStart } from "@/src/utils/periods/intervals";
 type LifecycleState = {
     launchStatus: "loading" | "ready" | LaunchFailure;
     loadData(): Promise<void>;
-    /** Rejects, and keeps the state, if the widget snapshot or storage cannot be cleared. */
-    deleteAllData(): Promise<void>;
+    /** Resolves false, and keeps the state, if storage cannot be cleared. */
+    deleteAllData(): Promise<boolean>;
 };
 
 export type LifecycleStore = StoreApi<LifecycleState>;
@@ -52,6 +52,16 @@ export function createLifecycleStore(
         });
     }
 
+    /** Writes that are queued behind this one find their sync cancelled or their record discarded. */
+    async function clearData(): Promise<void> {
+        await storage.clearData();
+        stores.writesStore.getState().discardPendingWrites();
+        stores.syncStore.getState().resetSync();
+        replaceData(defaultData);
+        stores.selectionStore.getState().selectCurrentWeek();
+        await widgetBridge.clearSnapshot().catch(reportError);
+    }
+
     return createStore<LifecycleState>((set) => ({
         launchStatus: "loading",
         async loadData() {
@@ -67,17 +77,14 @@ export function createLifecycleStore(
                 set({ launchStatus: isNewer ? "newerFormat" : "unreadableStorage" });
             }
         },
-        deleteAllData() {
-            const { enqueueWrite, discardPendingWrites } = stores.writesStore.getState();
-            // Writes queued behind this one find their sync cancelled or their record discarded.
-            return enqueueWrite(async () => {
-                await widgetBridge.clearSnapshot();
-                await storage.clearData();
-                discardPendingWrites();
-                stores.syncStore.getState().cancelSync();
-                replaceData(defaultData);
-                stores.selectionStore.getState().selectCurrentWeek();
-            });
+        async deleteAllData() {
+            try {
+                await stores.writesStore.getState().enqueueWrite(clearData);
+                return true;
+            } catch (error) {
+                reportError(error);
+                return false;
+            }
         },
     }));
 }

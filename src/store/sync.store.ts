@@ -1,48 +1,55 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { syncRuns } from "@/src/services/sync/sync.service";
-import type { SyncContext } from "@/src/services/sync/sync.types";
-import { SyncError } from "@/src/services/sync/syncError";
-import type { RunsStore } from "@/src/store/runs.store";
+import { createSyncScheduler } from "@/src/services/sync/syncScheduler";
 import type { SettingsStore } from "@/src/store/settings.store";
-import type { WritesStore } from "@/src/store/writes.store";
+import { executeSync, type SyncEnvironment } from "@/src/store/syncExecutor";
 import type { AppDependencies } from "@/src/types/dependencies.types";
-import type { DiagnosticsReporter } from "@/src/types/diagnostics.types";
-import type { SyncFailure, SyncProgress, SyncRecord } from "@/src/types/sync.types";
+import type { SyncRecord, SyncStatus } from "@/src/types/sync.types";
 
-type SyncState = {
-    record: SyncRecord;
-    isSyncing: boolean;
-    progress: SyncProgress | null;
-    failure: SyncFailure | null;
-    canRequestAccess: boolean;
-    /** Starts a sync, or joins the running one. */
+type SyncState = SyncStatus & {
+    /** Starts a sync, or one more after the running one. Does nothing in the background. */
     startSync(): Promise<void>;
+    /** The sync that the runner asks for. It also checks incomplete runs for late data. */
+    refreshRuns(): Promise<void>;
+    reimportRuns(): Promise<void>;
     /** Shows the permission prompt, completes onboarding and syncs. */
     connectHealthData(): Promise<void>;
-    reimportRuns(): Promise<void>;
-    /** The cancelled sync makes no further write or state change. */
-    cancelSync(): void;
+    /** Health Connect reads empty in the background, so `false` cancels the sync. `true` starts one. */
+    setAppActive(isActive: boolean): Promise<void>;
+    /** Cancels the sync and restores the initial state, without writing it. */
+    resetSync(): void;
 };
 
 export type SyncStore = StoreApi<SyncState>;
 
-const IDLE_STATE = { isSyncing: false, progress: null, failure: null };
-
-type Stores = {
-    writesStore: WritesStore;
+type Stores = Pick<SyncEnvironment, "reporter" | "runsStore" | "writesStore" | "getRunLog"> & {
     settingsStore: SettingsStore;
-    runsStore: RunsStore;
-    reporter: DiagnosticsReporter;
+};
+
+const INITIAL_STATUS: SyncStatus = {
+    record: {
+        healthAccess: "unknown",
+        readableSinceMs: null,
+        lastSyncAtMs: null,
+        lastListingAtMs: null,
+        importGeneration: 1,
+        isReimportPending: false,
+    },
+    isSyncing: false,
+    progress: null,
+    failure: null,
+    errorMessage: null,
+    canRequestAccess: false,
+    pendingRefreshCount: 0,
+    reimportedRunCount: null,
 };
 
 export function createSyncStore(
     { healthSource, storage }: AppDependencies,
-    { writesStore, settingsStore, runsStore, reporter }: Stores,
+    stores: Stores,
 ): SyncStore {
-    const { enqueueWrite } = writesStore.getState();
-    const { updateSettings } = settingsStore.getState();
-    let activeSync: { completion: Promise<void>; controller: AbortController } | null = null;
+    const { settingsStore, writesStore, reporter } = stores;
+    let isAppActive = true;
 
     return createStore<SyncState>((set, get) => {
         function updateRecord(changes: Partial<SyncRecord>): Promise<void> {
@@ -53,105 +60,54 @@ export function createSyncStore(
                 .persistRecord("sync", () => storage.saveSyncRecord(record));
         }
 
-        function createContext(signal: AbortSignal): SyncContext {
-            const { runs, saveRuns, removeRuns } = runsStore.getState();
-
-            async function writeUnlessCancelled(write: () => Promise<void>): Promise<void> {
-                try {
-                    await enqueueWrite(async () => {
-                        if (!signal.aborted) await write();
-                    });
-                } catch (error) {
-                    throw new SyncError("storageFailed", error);
-                }
-            }
-
-            return {
-                healthSource,
-                signal,
-                record: get().record,
-                cachedRuns: new Map(runs.map((run) => [run.id, run])),
-                saveRuns: (updates) => writeUnlessCancelled(() => saveRuns(updates)),
-                removeRuns: (runIds) => writeUnlessCancelled(() => removeRuns(runIds)),
-                onProgress: (progress) => set({ progress }),
-                onAccess({ status, canRequestAccess }) {
-                    if (signal.aborted) return;
-                    set({ canRequestAccess });
-                    if (status !== get().record.healthAccess) {
-                        void updateRecord({ healthAccess: status });
-                    }
-                },
-            };
-        }
-
-        function recordSuccess(startedAtMs: number, recordAtStart: SyncRecord): Promise<void> {
-            // A re-import requested during this sync stays pending for the next one.
-            return updateRecord({
-                lastSyncAtMs: startedAtMs,
-                isReimportPending: get().record.importGeneration !== recordAtStart.importGeneration,
-            });
-        }
-
-        async function executeSync(signal: AbortSignal): Promise<void> {
-            const startedAtMs = Date.now();
-            const context = createContext(signal);
-            set({ ...IDLE_STATE, isSyncing: true });
-
-            const outcome = await syncRuns(context);
-            if (signal.aborted) return;
-            if (outcome === "success") await recordSuccess(startedAtMs, context.record);
-            if (signal.aborted) return;
-
-            activeSync = null;
-            const hasFailed = outcome !== "success" && outcome !== "noAccess";
-            set({ ...IDLE_STATE, failure: hasFailed ? outcome : null });
-            reporter.reportTiming("sync", Date.now() - startedAtMs);
-        }
-
-        /** Applies `changes`, then starts a sync that sees them, after any running one. */
-        async function syncWithRecord(changes: Partial<SyncRecord>): Promise<void> {
-            void updateRecord(changes);
-            if (activeSync) await activeSync.completion;
-            await get().startSync();
-        }
+        const environment = {
+            ...stores,
+            healthSource,
+            updateRecord,
+            getStatus: get,
+            setStatus: set,
+        };
+        const scheduler = createSyncScheduler(
+            (signal) => executeSync(environment, signal),
+            (isSyncing) => set({ isSyncing, progress: null }),
+        );
 
         return {
-            ...IDLE_STATE,
-            canRequestAccess: false,
-            record: {
-                healthAccess: "unknown",
-                readableSinceMs: null,
-                lastSyncAtMs: null,
-                lastListingAtMs: null,
-                importGeneration: 1,
-                isReimportPending: false,
-            },
+            ...INITIAL_STATUS,
             async startSync() {
-                if (!settingsStore.getState().settings.onboardingDone) return;
-                if (!activeSync) {
-                    const controller = new AbortController();
-                    activeSync = { controller, completion: executeSync(controller.signal) };
-                }
-                await activeSync.completion;
+                const { onboardingDone } = settingsStore.getState().settings;
+                if (isAppActive && onboardingDone) await scheduler.requestSync();
             },
-            async connectHealthData() {
-                // After a failed prompt, the sync reads the actual status and reports any failure.
-                const healthAccess = await healthSource
-                    .requestAccess()
-                    .catch(() => get().record.healthAccess);
-                void updateSettings({ onboardingDone: true });
-                await syncWithRecord({ healthAccess });
+            refreshRuns() {
+                set({ pendingRefreshCount: get().pendingRefreshCount + 1 });
+                return get().startSync();
             },
             reimportRuns() {
-                return syncWithRecord({
-                    isReimportPending: true,
+                set({ reimportedRunCount: null });
+                void updateRecord({
                     importGeneration: get().record.importGeneration + 1,
+                    isReimportPending: true,
                 });
+                return get().startSync();
             },
-            cancelSync() {
-                activeSync?.controller.abort();
-                activeSync = null;
-                set(IDLE_STATE);
+            async connectHealthData() {
+                try {
+                    void updateRecord({ healthAccess: await healthSource.requestAccess() });
+                } catch (error) {
+                    // The sync then reads the actual status.
+                    reporter.reportError(error);
+                }
+                await settingsStore.getState().updateSettings({ onboardingDone: true });
+                await get().refreshRuns();
+            },
+            async setAppActive(isActive) {
+                isAppActive = isActive;
+                if (isActive) await get().startSync();
+                else scheduler.cancelSync();
+            },
+            resetSync() {
+                scheduler.cancelSync();
+                set(INITIAL_STATUS);
             },
         };
     });

@@ -14,7 +14,7 @@ test.each([
         () => app.startSync(),
         { writtenAtMs: expect.closeTo(NOW_MS + 60_000, -3) },
     ],
-    ["an exclusion", () => app.annotateRun("day-0", { excluded: true }), { monthDaysRun: 4 }],
+    ["an exclusion", () => app.setExcluded("day-0", true), { monthDaysRun: 4 }],
     [
         "a new target model",
         () => app.updateSettings({ targetModel: "polarized" }),

@@ -8,6 +8,7 @@ export type Confirmation = { title: string; message: string; confirmLabel: strin
 
 export type SystemActions = {
     openHealthSettings(): Promise<void>;
+    setKeepAwake(isEnabled: boolean): Promise<void>;
     /** Asks before a destructive action. Resolves false when the runner cancels. */
     confirmAction(confirmation: Confirmation): Promise<boolean>;
     /** Returns the function that removes `listener`. */

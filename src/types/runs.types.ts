@@ -39,14 +39,17 @@ export type Run = StoredRun &
 
 export type ZonedRun = Extract<Run, RunZones>;
 
-export type AnnotationValues = { note: string; excluded: boolean };
+/** The interval is that of the run, so that the annotation also applies under another run id. */
+export type RunAnnotation = TimeInterval & { runId: string; note: string; excluded: boolean };
 
-/** The interval is that of the run, so that the annotation also applies under a new run id. */
-export type RunAnnotation = TimeInterval &
-    AnnotationValues & { runId: string; updatedAtMs: number };
-
-/** A run that is not a duplicate. `recordingCount` is 1 plus the number of its duplicates. */
-export type RunEntry = AnnotationValues & { run: Run; recordingCount: number };
+/** A run as screens show it: once, with the annotations of its duplicates. */
+export type RunEntry = {
+    run: Run;
+    excluded: boolean;
+    /** The annotations whose note appears on this run, ascending by start. */
+    notes: readonly RunAnnotation[];
+    duplicateIds: readonly string[];
+};
 
 /** Totals, shapes and day colours use counted entries only. */
 export type CountedEntry = RunEntry & { run: ZonedRun; excluded: false };

@@ -14,8 +14,22 @@ export type SyncRecord = {
     isReimportPending: boolean;
 };
 
-export type SyncFailure = "readFailed" | "quotaExceeded" | "deviceLocked" | "storageFailed";
-
-export type SyncOutcome = "success" | "noAccess" | SyncFailure;
+/** `runReadFailed` is a sync that reached its end without the data of some runs. */
+export type SyncFailure =
+    "readFailed" | "runReadFailed" | "quotaExceeded" | "deviceLocked" | "storageFailed";
 
 export type SyncProgress = { completedCount: number; totalCount: number };
+
+export type SyncStatus = {
+    record: SyncRecord;
+    isSyncing: boolean;
+    progress: SyncProgress | null;
+    /** The result of the last sync that was not cancelled. It stays during the next one. */
+    failure: SyncFailure | null;
+    errorMessage: string | null;
+    canRequestAccess: boolean;
+    /** The syncs that the runner asked for and no finished sync has served. */
+    pendingRefreshCount: number;
+    /** Set when a re-import finishes. */
+    reimportedRunCount: number | null;
+};

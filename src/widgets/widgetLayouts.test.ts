@@ -1,5 +1,6 @@
 import { HOUR_MS, NOW_MS, parseTime } from "@/tests/support/builders";
 import { createDevice } from "@/tests/support/device";
+import { wrapWithTimers } from "@/tests/support/fakeTimers";
 import { createWidgetHost } from "@/tests/support/widgetHost";
 
 const UPDATE_PROMPT = ["Open the app to update"];
@@ -23,7 +24,7 @@ async function renderTextsAt(timeMs, widgetName) {
 }
 
 beforeEach(() => {
-    host = createWidgetHost(createDevice().storage);
+    host = createWidgetHost(wrapWithTimers(createDevice().storage));
 });
 
 test("DaysRun fills a quarter of its track after 7 of 28 days", async () => {

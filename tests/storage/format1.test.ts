@@ -18,7 +18,7 @@ const EXPECTED_STATE = {
     syncRecord: { healthAccess: "granted", lastSyncAtMs: 1799300000000, isReimportPending: true },
     runLog: [
         {
-            note: 'Côte "raide"\n坂道 007',
+            notes: [{ note: 'Côte "raide"\n坂道 007' }],
             excluded: true,
             run: {
                 id: "A",
@@ -112,6 +112,15 @@ test("a histogram left by an earlier read gives its run no zone data", async () 
     const storedValues = { "mostly-easy:histogram:C": '{"minBpm":132,"durationsMs":[600000]}' };
     const app = await launchStores(createFormat1Device({ storedValues }));
     expect(app.getEntry("C").run.hasZoneData).toBe(false);
+});
+
+test("an annotation that a newer one had replaced does not return", async () => {
+    const storedValues = {
+        "mostly-easy:annotation:copy-of-A":
+            '{"runId":"copy-of-A","startMs":1799100002000,"endMs":1799103700000,"note":"Edited","excluded":false,"updatedAtMs":1799306000000}',
+    };
+    const app = await launchStores(createFormat1Device({ storedValues }));
+    expect(app.getEntry("A")).toMatchObject({ notes: [{ note: "Edited" }], excluded: false });
 });
 
 describe("under the override, a run without a histogram", () => {

@@ -25,7 +25,10 @@ test("every run field loads", () => {
 });
 
 test("the annotation applies to its run", () => {
-    expect(app.getEntry("A")).toMatchObject({ note: 'Côte "raide"\n坂道 007', excluded: true });
+    expect(app.getEntry("A")).toMatchObject({
+        notes: [{ note: 'Côte "raide"\n坂道 007' }],
+        excluded: true,
+    });
 });
 
 test("zone time derives from the histogram and My zones", () => {

@@ -12,5 +12,5 @@ export const FORMAT_2_VALUES = {
     "mostly-easy:run:C":
         '{"id":"C","sourceId":"com.example.watch","startMs":1799250000000,"endMs":1799250600000,"utcOffsetSec":null,"durationSec":600,"pauses":[],"distanceM":null,"avgHr":null,"zoneBoundsBpm":null,"heartRate":{"minBpm":0,"durationsSec":[],"estimatedSec":0,"readingIntervalSec":0},"readStatus":"failed","importGeneration":1}',
     "mostly-easy:annotation:A":
-        '{"runId":"A","startMs":1799100000000,"endMs":1799103700000,"note":"Côte \\"raide\\"\\n坂道 007","excluded":true,"updatedAtMs":1}',
+        '{"runId":"A","startMs":1799100000000,"endMs":1799103700000,"note":"Côte \\"raide\\"\\n坂道 007","excluded":true}',
 };

@@ -95,7 +95,7 @@ export function buildMyZones(thresholdsBpm, { overridesRecordedBounds = false } 
 }
 
 export function buildAnnotation({ id, startMs, endMs }, overrides) {
-    return { runId: id, startMs, endMs, note: "", excluded: false, updatedAtMs: 1, ...overrides };
+    return { runId: id, startMs, endMs, note: "", excluded: false, ...overrides };
 }
 
 export function buildTestRunLog(runs, annotations = []) {

@@ -1,4 +1,4 @@
-import { createFakeHealthData } from "@/dev/fakes/healthData";
+import { createFakeHealthData, waitForDelay } from "@/dev/fakes/healthData";
 import { createHealthSource } from "@/dev/fakes/healthSources";
 import { createMemoryDiagnostics } from "@/dev/fakes/memoryDiagnostics";
 import { createFakeDisk, createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
@@ -15,11 +15,22 @@ function spyOnMethods(methods) {
 export function createDevice({ store = "healthkit", storedValues, ...healthOverrides } = {}) {
     const healthData = createFakeHealthData(healthOverrides);
     const disk = createFakeDisk(storedValues);
-    const keyValueStore = spyOnMethods(createMemoryKeyValueStore(disk));
+    let processStore;
+    function restartProcess() {
+        processStore = createMemoryKeyValueStore(disk, waitForDelay);
+    }
+    restartProcess();
+    const keyValueStore = spyOnMethods({
+        getAllKeys: () => processStore.getAllKeys(),
+        multiGet: (keys) => processStore.multiGet(keys),
+        multiSet: (pairs) => processStore.multiSet(pairs),
+        multiRemove: (keys) => processStore.multiRemove(keys),
+    });
     return {
         healthData,
         disk,
         storedValues: disk.values,
+        restartProcess,
         keyValueStore,
         healthSource: spyOnMethods(createHealthSource(store, healthData)),
         storage: createAppStorage(keyValueStore),
@@ -27,6 +38,7 @@ export function createDevice({ store = "healthkit", storedValues, ...healthOverr
         diagnostics: createMemoryDiagnostics(),
         systemActions: {
             openHealthSettings: jest.fn(async () => {}),
+            setKeepAwake: jest.fn(async () => {}),
             confirmAction: jest.fn(async () => true),
             subscribeToUncaughtErrors: jest.fn(() => () => {}),
         },
@@ -46,6 +58,19 @@ export function interceptCall(mock, callNumber, action) {
         if (++callCount === callNumber) await action();
         return implementation(...args);
     });
+}
+
+/** Makes the heart rate read of each workout in `runIds` await `action` first. */
+export function interceptReads(device, runIds, action) {
+    const implementation = device.healthSource.readHeartRate.getMockImplementation();
+    device.healthSource.readHeartRate.mockImplementation(async (workout, access) => {
+        if (runIds.includes(workout.id)) await action();
+        return implementation(workout, access);
+    });
+}
+
+export function listReadIds(device) {
+    return device.healthSource.readHeartRate.mock.calls.map(([workout]) => workout.id);
 }
 
 /** Makes every call of `mock` reject with `error`. Returns the function that restores it. */

@@ -6,9 +6,12 @@ import { runTimersUntil, wrapWithTimers } from "@/tests/support/fakeTimers";
 
 /** Launches the real stores on `device`, without screens. */
 export async function launchStores(device) {
+    device.restartProcess();
     const stores = createAppStores(device);
     const { loadData, deleteAllData } = stores.lifecycleStore.getState();
-    const { startSync, reimportRuns, connectHealthData } = stores.syncStore.getState();
+    const { startSync, refreshRuns, reimportRuns, connectHealthData, setAppActive } =
+        stores.syncStore.getState();
+    const { setNote, setExcluded } = stores.annotationsStore.getState();
     const { updateSettings } = stores.settingsStore.getState();
     const getEntry = (runId) => stores.getRunLog().find(({ run }) => run.id === runId);
     await runTimersUntil(loadData());
@@ -17,16 +20,23 @@ export async function launchStores(device) {
         ...stores,
         ...wrapWithTimers({
             startSync,
+            refreshRuns,
             reimportRuns,
             connectHealthData,
+            setAppActive,
             updateSettings,
             deleteAllData,
             flushWrites: stores.writesStore.getState().flushPendingWrites,
             setMyZones: (thresholdsBpm, options) =>
                 updateSettings({ myZones: thresholdsBpm && buildMyZones(thresholdsBpm, options) }),
-            annotateRun: (runId, changes) =>
-                stores.annotationsStore.getState().annotateRun(getEntry(runId).run, changes),
+            setExcluded: (runId, excluded) => setExcluded(getEntry(runId).run, excluded),
+            /** Edits the first note field of the run. */
+            setNote(runId, note) {
+                const { run, notes } = getEntry(runId);
+                return setNote(notes[0] ?? { ...run, runId }, note);
+            },
         }),
+        listNotes: (runId) => getEntry(runId).notes.map(({ note }) => note),
         getEntry,
         listRunIds: () => stores.getRunLog().map(({ run }) => run.id),
         getTotals: () => summarizePeriod(stores.getRunLog(), { startMs: 0, endMs: Infinity }),

@@ -16,6 +16,7 @@ export async function flushUpdates() {
 }
 
 export async function renderApp(device) {
+    device.restartProcess();
     render(<App dependencies={device} />);
     await flushUpdates();
 }

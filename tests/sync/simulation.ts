@@ -1,136 +1,101 @@
-import { createMemoryKeyValueStore } from "@/dev/fakes/memoryKeyValueStore";
-import { createAppStorage } from "@/src/services/storage/storage.service";
-import { SyncError } from "@/src/services/sync/syncError";
-import { buildRecording, DAY_MS, NOW_MS, ZONE_BOUNDS_BPM } from "@/tests/support/builders";
+import { waitForDelay } from "@/dev/fakes/healthData";
+import { buildMyZones, HOUR_MS, NOW_MS } from "@/tests/support/builders";
 import { createDevice } from "@/tests/support/device";
 import { launchStores } from "@/tests/support/launchStores";
+import { createHealthStoreCommands } from "@/tests/sync/simulatedHealthStore";
 
-/** Creates a device whose health source and storage fail after the counts in `faults`. */
-function createFaultyDevice(faults) {
-    const device = createDevice();
-
-    for (const [name, method] of Object.entries(device.healthSource)) {
-        device.healthSource[name] = async (...args) => {
-            if (faults.remainingCallCount-- === 0) {
-                if (faults.kind === "error") throw new Error("Injected read failure");
-                if (faults.kind === "quotaExceeded") throw new SyncError("quotaExceeded");
-                device.healthData.status = "unknown";
-            }
-            return method(...args);
-        };
-    }
-
-    // Writes apply one key at a time, so a batch can be cut off in the middle.
-    const limitWrites = (write) => async (items) => {
-        for (const item of items) {
-            if (faults.remainingWriteCount-- <= 0) throw new Error("Injected write failure");
-            await write([item]);
-        }
-    };
-    const store = createMemoryKeyValueStore(device.disk);
-    device.storage = createAppStorage({
-        ...store,
-        multiSet: limitWrites(store.multiSet),
-        multiRemove: limitWrites(store.multiRemove),
-    });
-    return device;
-}
-
-/** Applies the commands of the model test to the real stores, and tracks the expected notes. */
-export async function createSimulation() {
+/** Applies the commands of the model test to the real stores and the real source of `store`. */
+export async function createSimulation(store) {
+    jest.clearAllTimers();
+    jest.clearAllMocks();
     jest.setSystemTime(NOW_MS);
-    const faults = { kind: null, remainingCallCount: Infinity, remainingWriteCount: Infinity };
-    const device = createFaultyDevice(faults);
+    const device = createDevice({ store });
     const { healthData } = device;
-    const { recordings } = healthData;
-    const annotationsByStartMs = new Map();
-    let fallbackThresholds = null;
-    let isHeartRateDelivered = false;
-    let nextId = 0;
+    const healthStoreCommands = createHealthStoreCommands(healthData);
+    const notesById = new Map();
     let app = await launchStores(device);
     await app.connectHealthData();
 
-    /** Adds at most one distinct run per day, even after a deletion; only copies overlap. */
-    const usedAgeDays = new Set();
-    function addRecording(ageDays, zoneMinutes, zoneBoundsBpm, hasHeartRate) {
-        if (usedAgeDays.has(ageDays)) return;
-        usedAgeDays.add(ageDays);
-        const overrides = { id: `id-${nextId++}`, zoneBoundsBpm };
-        const { workout, listSamples } = buildRecording(NOW_MS - ageDays * DAY_MS, {
-            zoneMinutes,
-            ...overrides,
-        });
-        recordings.push({ workout, listSamples: () => (hasHeartRate() ? listSamples() : []) });
+    /** Each event happens inside one native call of a sync. */
+    const events = {
+        error: () => Promise.reject(new Error("Injected failure")),
+        stall: () => new Promise(() => {}),
+        quota: () => (healthData.healthConnect.remainingQuota = 0),
+        revocation: () => healthStoreCommands.setAccess("denied", false),
+        historyLimit: () => healthStoreCommands.setAccess(healthData.status, true),
+        trigger: () => void app.syncStore.getState().startSync(),
+        background() {
+            healthData.isLocked = true;
+            void app.syncStore.getState().setAppActive(false);
+        },
+        zonesChange() {
+            void app.settingsStore
+                .getState()
+                .updateSettings({ myZones: buildMyZones([105, 125, 145, 165]) });
+        },
+    };
+
+    async function restartApp() {
+        await app.flushWrites();
+        device.disk.remainingWriteCount = Infinity;
+        app = await launchStores(device);
     }
 
-    return {
-        addRun(ageDays, zoneMinutes, hasBounds) {
-            addRecording(ageDays, zoneMinutes, hasBounds ? ZONE_BOUNDS_BPM : null, () => true);
-        },
-        addRunWithDelayedHeartRate(ageDays, zoneMinutes) {
-            addRecording(ageDays, zoneMinutes, ZONE_BOUNDS_BPM, () => isHeartRateDelivered);
-        },
-        duplicateRun(index) {
-            const original = recordings[index % recordings.length];
-            if (!original) return;
-            recordings.push({
-                ...original,
-                workout: { ...original.workout, id: `copy-${nextId++}` },
-            });
-        },
-        deleteRun(index) {
-            recordings.splice(index % recordings.length, 1);
-        },
-        setAccess(status) {
-            healthData.status = status;
-        },
-        async annotateRun(index, note, excluded) {
+    const commands = {
+        ...healthStoreCommands,
+        restartApp,
+        async setNote(index, note) {
             const entry = app.getRunLog()[index % app.getRunLog().length];
             if (!entry) return;
-            annotationsByStartMs.set(entry.run.startMs, { note, excluded });
-            await app.annotateRun(entry.run.id, { note, excluded });
+            const { runId = entry.run.id, startMs, endMs } = entry.notes[0] ?? entry.run;
+            notesById.set(runId, { note, startMs, endMs });
+            await app.setNote(entry.run.id, note);
         },
-        setMyZones(thresholds) {
-            fallbackThresholds = thresholds;
-            return app.setMyZones(thresholds);
+        async setExcluded(index, excluded) {
+            const entry = app.getRunLog()[index % app.getRunLog().length];
+            if (entry) await app.setExcluded(entry.run.id, excluded);
         },
-        syncRuns: () => app.startSync(),
-        reimportRuns: () => app.reimportRuns(),
-        async syncWithFault(remainingCallCount, kind) {
-            Object.assign(faults, { remainingCallCount, kind });
-            await app.startSync();
-            faults.remainingCallCount = Infinity;
+        setMyZones: (thresholdsBpm, overridesRecordedBounds) =>
+            app.setMyZones(thresholdsBpm, { overridesRecordedBounds }),
+        setClock: (offsetHours) => jest.setSystemTime(NOW_MS + offsetHours * HOUR_MS),
+        syncRuns: (actionName) => app[actionName](),
+        async syncWithEvent(actionName, callIndex, eventName) {
+            let callCount = 0;
+            healthData.delayCall = async () => {
+                if (callCount++ === callIndex) await events[eventName]();
+                await waitForDelay(20 + 70 * (callCount % 5));
+            };
+            await app[actionName]();
+            healthData.delayCall = () => waitForDelay(50);
+            healthData.healthConnect.remainingQuota = Infinity;
         },
-        async restartApp() {
-            app = await launchStores(device);
+        async syncUntilDiskIsFull(actionName, remainingWriteCount) {
+            await app.flushWrites();
+            device.disk.remainingWriteCount = remainingWriteCount;
+            await app[actionName]();
+            await restartApp();
         },
-        async restartDuringReimport(remainingWriteCount) {
-            faults.remainingWriteCount = remainingWriteCount;
-            await app.reimportRuns();
-            faults.remainingWriteCount = Infinity;
-            app = await launchStores(device);
+    };
+
+    return {
+        commands,
+        getApp: () => app,
+        listNotes: () => [...notesById.values()],
+        listWorkoutIds: () => healthData.recordings.map(({ workout }) => workout.id),
+        async unlockScreen() {
+            if (!healthData.isLocked) return;
+            healthData.isLocked = false;
+            await app.setAppActive(true);
         },
-        async finishWithCleanSync() {
-            healthData.status = "granted";
-            isHeartRateDelivered = true;
-            app = await launchStores(device);
-            await app.startSync();
-            return app;
-        },
-        async importOnFreshInstall() {
-            const freshApp = await launchStores(createDevice({ recordings }));
-            await freshApp.setMyZones(fallbackThresholds);
-            await freshApp.connectHealthData();
-            for (const { run } of freshApp.getRunLog()) {
-                await freshApp.annotateRun(run.id, annotationsByStartMs.get(run.startMs));
-            }
-            return freshApp;
-        },
-        listExpectedNotes() {
-            const startsMs = new Set(recordings.map(({ workout }) => workout.startMs));
-            return [...startsMs]
-                .sort((first, second) => first - second)
-                .map((startMs) => annotationsByStartMs.get(startMs)?.note ?? "");
+        /** Imports the same health store on a new phone with the same settings and annotations. */
+        async importOnNewDevice() {
+            const newApp = await launchStores(createDevice({ store, ...healthData }));
+            await newApp.updateSettings(app.getSettings());
+            newApp.annotationsStore.setState({
+                annotations: app.annotationsStore.getState().annotations,
+            });
+            await newApp.connectHealthData();
+            return newApp;
         },
     };
 }

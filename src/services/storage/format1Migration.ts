@@ -1,7 +1,12 @@
 import * as z from "zod";
 
 import type { StoredRecord } from "@/src/services/storage/recordStore";
-import { RUN_PREFIX, SETTINGS_KEY, SYNC_KEY } from "@/src/services/storage/storageKeys";
+import {
+    ANNOTATION_PREFIX,
+    RUN_PREFIX,
+    SETTINGS_KEY,
+    SYNC_KEY,
+} from "@/src/services/storage/storageKeys";
 import {
     parseRecords,
     zoneBoundsSchema,
@@ -9,6 +14,12 @@ import {
 } from "@/src/services/storage/storageSchemas";
 import type { StoredRun } from "@/src/types/runs.types";
 import { MIN_MEASURED_SEC, NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
+import {
+    compareByStart,
+    createOverlapIndex,
+    getLengthMs,
+    getOverlapMs,
+} from "@/src/utils/periods/intervals";
 import { roundHistogram } from "@/src/utils/zones/heartRateHistogram";
 
 /** Apply `changedRecords` in order, and then remove `obsoleteKeys`. */
@@ -36,6 +47,13 @@ const runSchema = z.compile(
 );
 
 const histogramSchema = z.compile(z.object({ minBpm: z.int(), durationsMs: z.array(z.number()) }));
+
+const annotationSchema = z.object({
+    runId: z.string(),
+    startMs: z.number(),
+    endMs: z.number(),
+    updatedAtMs: z.number(),
+});
 
 // The loader validates each migrated field, so this schema only recognizes the format.
 const settingsSchema = z
@@ -100,6 +118,27 @@ function migrateSettings(settingsRecord: unknown): StoredRecord[] {
     ];
 }
 
+/**
+ * In format 1 the newest annotation among the duplicates of a run replaced the others. Format 2
+ * applies all of them, which would bring back an edited note or a cleared exclusion.
+ */
+function listReplacedAnnotationKeys(records: ReadonlyMap<string, unknown>): string[] {
+    const annotations = parseRecords(records, ANNOTATION_PREFIX, annotationSchema).values.sort(
+        compareByStart,
+    );
+    const listOverlapping = createOverlapIndex(annotations);
+    return annotations
+        .filter((annotation) =>
+            listOverlapping(annotation).some(
+                (other) =>
+                    other.updatedAtMs > annotation.updatedAtMs &&
+                    2 * getOverlapMs(annotation, other) >=
+                        Math.max(getLengthMs(annotation), getLengthMs(other)),
+            ),
+        )
+        .map(({ runId }) => ANNOTATION_PREFIX + runId);
+}
+
 /** Skips each record that already has format 2, so an interrupted migration can be repeated. */
 export function migrateFormat1(records: ReadonlyMap<string, unknown>): Migration {
     const runRecords = parseRecords(records, RUN_PREFIX, runSchema).values.map(
@@ -110,6 +149,8 @@ export function migrateFormat1(records: ReadonlyMap<string, unknown>): Migration
     );
     return {
         changedRecords: [...migrateSettings(records.get(SETTINGS_KEY)), ...runRecords],
-        obsoleteKeys: [...records.keys()].filter((key) => key.startsWith(HISTOGRAM_PREFIX)),
+        obsoleteKeys: [...records.keys()]
+            .filter((key) => key.startsWith(HISTOGRAM_PREFIX))
+            .concat(listReplacedAnnotationKeys(records)),
     };
 }

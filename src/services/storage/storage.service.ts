@@ -87,6 +87,10 @@ export function createAppStorage(store: KeyValueStore, keyPrefix = "mostly-easy:
         },
         async clearData() {
             await recordStore.removeRecords(await recordStore.listKeys());
+            // On iOS, a failed removal drops the keys in memory only, and a second one finds nothing to
+            // write. Adding and removing a key forces that write.
+            await recordStore.writeRecords([VERSION_RECORD]);
+            await recordStore.removeRecords([VERSION_KEY]);
             pendingMigration = planMigration(new Map());
         },
     };

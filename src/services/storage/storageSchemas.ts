@@ -58,7 +58,6 @@ export const annotationSchema: z.ZodType<RunAnnotation> = intervalSchema.extend(
     runId: z.string(),
     note: z.string(),
     excluded: z.boolean(),
-    updatedAtMs: z.number(),
 });
 
 export const widgetSnapshotSchema: z.ZodType<WidgetSnapshot> = z.object({

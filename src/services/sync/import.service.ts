@@ -1,75 +1,84 @@
 import isEqual from "fast-deep-equal";
+import { TimeoutError } from "p-timeout";
 
-import { readWorkout } from "@/src/services/sync/readWorkout";
-import { requireAccess } from "@/src/services/sync/requireAccess";
-import { createRunBatch } from "@/src/services/sync/runBatch";
+import { readWorkoutGroup } from "@/src/services/sync/readWorkout";
+import { requireAccess, requireActiveSync } from "@/src/services/sync/requireAccess";
 import type { SyncContext } from "@/src/services/sync/sync.types";
 import type { HealthAccess, Workout } from "@/src/types/health.types";
 import { splitIntoChunks } from "@/src/utils/collections/arrays";
-import { buildStoredRun, type WorkoutRead } from "@/src/utils/sync/storedRun";
+import { buildStoredRun, isEmptyRead, type WorkoutRead } from "@/src/utils/sync/storedRun";
 import { isReadable } from "@/src/utils/sync/syncDecisions";
 
-// Also the number of runs whose samples are in memory at once.
-const MAX_CONCURRENT_READS = 4;
+/** Also the number of runs whose samples are in memory at once. */
+export const MAX_CONCURRENT_READS = 4;
 
-function hasHeartRate({ heartRate }: WorkoutRead): boolean {
-    return heartRate.durationsSec.length > 0;
+const MAX_CONSECUTIVE_TIMEOUTS = 4;
+
+// The cost of a write, and of the render that follows it, grows with the number of stored runs.
+const SAVE_INTERVAL_MS = 1000;
+
+export function hasReachedTimeoutLimit(reads: WorkoutRead[]): boolean {
+    const timeouts = reads
+        .slice(-MAX_CONSECUTIVE_TIMEOUTS)
+        .filter(({ error }) => error instanceof TimeoutError);
+    return timeouts.length === MAX_CONSECUTIVE_TIMEOUTS;
 }
 
-/** Reads `workouts` concurrently. Finished reads reach `onResult` even if another one rejects. */
-async function readWorkoutGroup(
-    context: SyncContext,
-    workouts: Workout[],
-    accessAtStart: HealthAccess,
-    onResult: (result: WorkoutRead) => void,
-): Promise<void> {
-    const reads = await Promise.allSettled(
-        workouts.map((workout) => readWorkout(context.healthSource, workout, accessAtStart)),
+async function saveChangedRuns(context: SyncContext, reads: WorkoutRead[]): Promise<void> {
+    const { cachedRuns, record, startedAtMs } = context;
+    const readInfo = { readAtMs: startedAtMs, importGeneration: record.importGeneration };
+    const runs = reads
+        .map((read) => buildStoredRun(read, cachedRuns.get(read.workout.id), readInfo))
+        .filter((run) => !isEqual(run, cachedRuns.get(run.id)));
+    if (runs.length > 0) await context.saveRuns(runs);
+}
+
+/** Lost access also reads empty, so an empty read is saved only if its run is still readable. */
+async function saveReads(context: SyncContext, reads: WorkoutRead[]): Promise<void> {
+    await saveChangedRuns(
+        context,
+        reads.filter((read) => !isEmptyRead(read)),
     );
-    const results = reads.filter((read) => read.status === "fulfilled").map((read) => read.value);
-    results.filter(hasHeartRate).forEach(onResult);
 
-    const rejectedRead = reads.find((read) => read.status === "rejected");
-    if (rejectedRead) throw rejectedRead.reason;
-
-    // Access lost during the import also reads empty, and a stored empty run is not read again.
-    const emptyResults = results.filter((result) => !hasHeartRate(result));
-    if (emptyResults.length === 0) return;
+    const emptyReads = reads.filter(isEmptyRead);
+    if (emptyReads.length === 0) return;
     const access = await requireAccess(context);
-    emptyResults.filter(({ workout }) => isReadable(workout, access)).forEach(onResult);
+    await saveChangedRuns(
+        context,
+        emptyReads.filter(({ workout }) => isReadable(workout, access)),
+    );
 }
 
-/** Reads and stores `workouts` in order. `newFailureCount` omits runs that had failed before. */
+/** Reads and saves `workouts` in order, until the timeout limit. Returns the reads that it made. */
 export async function importWorkouts(
     context: SyncContext,
     workouts: Workout[],
-    accessAtStart: HealthAccess,
-): Promise<{ newFailureCount: number }> {
-    const { record, cachedRuns, signal } = context;
-    const batch = createRunBatch(context.saveRuns);
-    let completedCount = 0;
-    let newFailureCount = 0;
+    access: HealthAccess,
+): Promise<WorkoutRead[]> {
+    const reads: WorkoutRead[] = [];
+    let savedCount = 0;
+    let savedAtMs = performance.now();
 
-    function addResult(result: WorkoutRead): void {
-        const cachedRun = cachedRuns.get(result.workout.id);
-        const run = buildStoredRun(result, cachedRun, {
-            readAtMs: Date.now(),
-            importGeneration: record.importGeneration,
-        });
-        if (!isEqual(cachedRun, run)) batch.addUpdate(run);
-        if (result.error && cachedRun?.readStatus !== "failed") newFailureCount++;
-    }
+    for (const group of splitIntoChunks(workouts, MAX_CONCURRENT_READS)) {
+        requireActiveSync(context);
+        context.setProgress({ completedCount: reads.length, totalCount: workouts.length });
+        const { reads: groupReads, syncError } = await readWorkoutGroup(
+            context.healthSource,
+            group,
+            access,
+        );
+        requireActiveSync(context);
+        reads.push(...groupReads);
+        groupReads.flatMap(({ error }) => error ?? []).forEach(context.reportError);
 
-    try {
-        for (const group of splitIntoChunks(workouts, MAX_CONCURRENT_READS)) {
-            if (signal.aborted) break;
-            context.onProgress({ completedCount, totalCount: workouts.length });
-            await readWorkoutGroup(context, group, accessAtStart, addResult);
-            completedCount += group.length;
-            if (batch.isFlushDue()) await batch.flushUpdates();
+        if (syncError || performance.now() - savedAtMs >= SAVE_INTERVAL_MS) {
+            await saveReads(context, reads.slice(savedCount));
+            savedCount = reads.length;
+            savedAtMs = performance.now();
         }
-    } finally {
-        await batch.flushUpdates();
+        if (syncError) throw syncError;
+        if (hasReachedTimeoutLimit(reads)) break;
     }
-    return { newFailureCount };
+    await saveReads(context, reads.slice(savedCount));
+    return reads;
 }

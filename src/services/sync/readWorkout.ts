@@ -4,26 +4,39 @@ import { NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
 import { hasValidLength } from "@/src/utils/runs/workoutLimits";
 import type { WorkoutRead } from "@/src/utils/sync/storedRun";
 
-/** Rejects only with a `SyncError`. After any other error, it returns what was read before it. */
-export async function readWorkout(
+async function readWorkout(
     source: HealthSource,
     workout: Workout,
     access: HealthAccess,
 ): Promise<WorkoutRead> {
-    const result: WorkoutRead = {
+    const read: WorkoutRead = {
         workout,
         heartRate: NO_HEART_RATE,
         distanceM: workout.distanceM,
         error: null,
     };
-    if (!hasValidLength(workout)) return result;
+    if (!hasValidLength(workout)) return read;
 
     try {
-        result.heartRate = (await source.readHeartRate(workout, access)).heartRate;
-        if (access.canQueryDistance) result.distanceM ??= await source.getDistanceM(workout);
+        read.heartRate = (await source.readHeartRate(workout, access)).heartRate;
+        if (access.canQueryDistance) read.distanceM ??= await source.getDistanceM(workout);
     } catch (error) {
-        if (error instanceof SyncError) throw error;
-        result.error = error instanceof Error ? error : new Error(String(error));
+        read.error = error instanceof Error ? error : new Error(String(error));
     }
-    return result;
+    return read;
+}
+
+/** Reads `workouts` concurrently. `reads` omits those that a `SyncError` interrupted. */
+export async function readWorkoutGroup(
+    source: HealthSource,
+    workouts: Workout[],
+    access: HealthAccess,
+): Promise<{ reads: WorkoutRead[]; syncError: SyncError | undefined }> {
+    const reads = await Promise.all(
+        workouts.map((workout) => readWorkout(source, workout, access)),
+    );
+    return {
+        reads: reads.filter(({ error }) => !(error instanceof SyncError)),
+        syncError: reads.map(({ error }) => error).find((error) => error instanceof SyncError),
+    };
 }

@@ -1,15 +1,16 @@
 import type { HealthAccess, HealthSource } from "@/src/types/health.types";
 import type { StoredRun } from "@/src/types/runs.types";
-import type { SyncRecord, SyncProgress } from "@/src/types/sync.types";
+import type { SyncProgress } from "@/src/types/sync.types";
+import type { SyncInputs } from "@/src/utils/sync/syncDecisions";
 
-/** `record` and `cachedRuns` are the values at the start of the sync. */
-export type SyncContext = {
+/** What one sync reads and changes. After `signal` aborts, its writes of runs are dropped. */
+export type SyncContext = SyncInputs & {
     healthSource: HealthSource;
-    record: SyncRecord;
-    cachedRuns: ReadonlyMap<string, StoredRun>;
     signal: AbortSignal;
-    saveRuns(updates: StoredRun[]): Promise<void>;
+    saveRuns(runs: StoredRun[]): Promise<void>;
     removeRuns(runIds: string[]): Promise<void>;
-    onAccess(access: HealthAccess): void;
-    onProgress(progress: SyncProgress): void;
+    saveAccess(access: HealthAccess): void;
+    saveListingTime(): void;
+    setProgress(progress: SyncProgress): void;
+    reportError(error: unknown): void;
 };

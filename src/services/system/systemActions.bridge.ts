@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Alert } from "react-native";
 
 import type { SystemActions } from "@/src/types/dependencies.types";
@@ -5,6 +6,7 @@ import type { SystemActions } from "@/src/types/dependencies.types";
 export function createSystemActions(openHealthSettings: () => Promise<void>): SystemActions {
     return {
         openHealthSettings,
+        setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
         confirmAction({ title, message, confirmLabel }) {
             return new Promise((resolve) => {
                 Alert.alert(title, message, [

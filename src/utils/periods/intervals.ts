@@ -1,4 +1,5 @@
 import type { TimeInterval } from "@/src/types/time.types";
+import { findPartitionIndex } from "@/src/utils/collections/arrays";
 
 export function getLengthMs({ startMs, endMs }: TimeInterval): number {
     return endMs - startMs;
@@ -16,17 +17,21 @@ export function getOverlapMs(first: TimeInterval, second: TimeInterval): number 
     );
 }
 
-function overlapsByHalf(first: TimeInterval, second: TimeInterval, lengthMs: number): boolean {
-    const overlapMs = getOverlapMs(first, second);
-    return overlapMs > 0 && 2 * overlapMs >= lengthMs;
-}
+/** Returns a function that lists the items that overlap an interval. `sortedItems` ascend by start. */
+export function createOverlapIndex<Item extends TimeInterval>(
+    sortedItems: readonly Item[],
+): (interval: TimeInterval) => Item[] {
+    // Unlike the ends themselves, their running maximum ascends, so it allows a binary search.
+    let maxEndMs = -Infinity;
+    const maxEndsMs = sortedItems.map(({ endMs }) => (maxEndMs = Math.max(maxEndMs, endMs)));
 
-export function overlapsHalfOfShorter(first: TimeInterval, second: TimeInterval): boolean {
-    return overlapsByHalf(first, second, Math.min(getLengthMs(first), getLengthMs(second)));
-}
-
-export function overlapsHalfOfLonger(first: TimeInterval, second: TimeInterval): boolean {
-    return overlapsByHalf(first, second, Math.max(getLengthMs(first), getLengthMs(second)));
+    return ({ startMs, endMs }) =>
+        sortedItems
+            .slice(
+                findPartitionIndex(maxEndsMs, (timeMs) => timeMs <= startMs),
+                findPartitionIndex(sortedItems, (item) => item.startMs < endMs),
+            )
+            .filter((item) => item.endMs > startMs);
 }
 
 /** Clips `intervals` to `bounds` and merges them into an ascending, non-overlapping list. */

@@ -1,15 +1,18 @@
-import type { Run, RunEntry } from "@/src/types/runs.types";
-import { overlapsHalfOfLonger, overlapsHalfOfShorter } from "@/src/utils/periods/intervals";
+import type { Run } from "@/src/types/runs.types";
+import { createOverlapIndex, getLengthMs, getOverlapMs } from "@/src/utils/periods/intervals";
+import type { AnnotationsByRunId } from "@/src/utils/runs/annotations";
 import { hasValidLength } from "@/src/utils/runs/workoutLimits";
 
-/** Zone time, weighted 10% higher where the bounds were recorded with the workout. */
+type PrimaryRun = [runId: string, duplicateIds: string[]];
+
+/** Zone time, weighted 10% higher where bounds were recorded with the workout. */
 function getRankScore(run: Run): number {
     if (!run.hasZoneData) return 0;
     return run.heartRateSec * (run.zoneBoundsBpm ? 11 : 10);
 }
 
 // Heart rate time and duration order runs without zone data, whose scores are all 0.
-function compareByRank({ run: first }: RunEntry, { run: second }: RunEntry): number {
+function compareByRank(first: Run, second: Run): number {
     return (
         getRankScore(second) - getRankScore(first) ||
         second.heartRateSec - first.heartRateSec ||
@@ -18,43 +21,56 @@ function compareByRank({ run: first }: RunEntry, { run: second }: RunEntry): num
     );
 }
 
-// Excluding a recording that was left running must not hide the shorter runs inside it.
-function isDuplicateOf(entry: RunEntry, primary: RunEntry): boolean {
-    return primary.excluded
-        ? overlapsHalfOfLonger(entry.run, primary.run)
-        : overlapsHalfOfShorter(entry.run, primary.run);
+/**
+ * An excluded run hides only the runs that share its exclusion. The real run inside a workout that
+ * was left on all day therefore stays listed, whether or not it is excluded by itself.
+ */
+function isDuplicateOf(run: Run, primary: Run, exclusions: AnnotationsByRunId): boolean {
+    const shorterLengthMs = Math.min(getLengthMs(run), getLengthMs(primary));
+    if (2 * getOverlapMs(run, primary) < shorterLengthMs) return false;
+    const primaryExclusions = exclusions.get(primary.id);
+    const runExclusions = exclusions.get(run.id) ?? [];
+    return (
+        !primaryExclusions ||
+        runExclusions.some((annotation) => primaryExclusions.includes(annotation))
+    );
 }
 
-/** Returns each group of two or more entries that are connected by overlaps. */
-function listOverlappingGroups(sortedEntries: RunEntry[]): RunEntry[][] {
-    const groups: RunEntry[][] = [];
-    let group: RunEntry[] = [];
+/** Returns each group of two or more runs that are connected by overlaps. */
+function listOverlappingGroups(sortedRuns: readonly Run[]): Run[][] {
+    const groups: Run[][] = [];
     let groupEndMs = -Infinity;
-    for (const entry of sortedEntries) {
-        if (!hasValidLength(entry.run)) continue;
-        if (entry.run.startMs < groupEndMs) group.push(entry);
-        else group = [entry];
-
-        if (group.length === 2) groups.push(group);
-        groupEndMs = Math.max(groupEndMs, entry.run.endMs);
+    for (const run of sortedRuns.filter(hasValidLength)) {
+        if (run.startMs < groupEndMs) groups[groups.length - 1].push(run);
+        else groups.push([run]);
+        groupEndMs = Math.max(groupEndMs, run.endMs);
     }
-    return groups;
+    return groups.filter((group) => group.length > 1);
 }
 
-/** Keeps the highest-ranked recording of each run, and increments its `recordingCount` in place. */
-export function mergeDuplicates(sortedEntries: RunEntry[]): RunEntry[] {
-    const duplicates = new Set<RunEntry>();
-    for (const group of listOverlappingGroups(sortedEntries)) {
-        const primaries: RunEntry[] = [];
-        for (const entry of group.sort(compareByRank)) {
-            const primary = primaries.find((candidate) => isDuplicateOf(entry, candidate));
-            if (primary) {
-                primary.recordingCount++;
-                duplicates.add(entry);
-            } else {
-                primaries.push(entry);
-            }
-        }
+/** In order of rank, each run that is not yet a duplicate takes the remaining ones that match it. */
+function resolveGroup(sortedGroup: Run[], exclusions: AnnotationsByRunId): PrimaryRun[] {
+    const listOverlapping = createOverlapIndex(sortedGroup);
+    const unassignedRuns = new Set(sortedGroup);
+    const primaries: PrimaryRun[] = [];
+    for (const primary of [...sortedGroup].sort(compareByRank)) {
+        if (!unassignedRuns.has(primary)) continue;
+        unassignedRuns.delete(primary);
+        const duplicates = listOverlapping(primary).filter(
+            (run) => unassignedRuns.has(run) && isDuplicateOf(run, primary, exclusions),
+        );
+        duplicates.forEach((run) => unassignedRuns.delete(run));
+        primaries.push([primary.id, duplicates.map((run) => run.id)]);
     }
-    return sortedEntries.filter((entry) => !duplicates.has(entry));
+    return primaries;
+}
+
+/** Maps the id of a shown run to the ids of its duplicates. */
+export function findDuplicates(
+    sortedRuns: readonly Run[],
+    exclusions: AnnotationsByRunId,
+): Map<string, string[]> {
+    return new Map(
+        listOverlappingGroups(sortedRuns).flatMap((group) => resolveGroup(group, exclusions)),
+    );
 }

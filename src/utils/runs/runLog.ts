@@ -1,43 +1,27 @@
-import type { Run, RunAnnotation, RunEntry, RunLog } from "@/src/types/runs.types";
-import { getLengthMs, overlapsHalfOfLonger } from "@/src/utils/periods/intervals";
-import { mergeDuplicates } from "@/src/utils/runs/duplicates";
-import { listEntries } from "@/src/utils/runs/runQueries";
+import type { Run, RunAnnotation, RunLog } from "@/src/types/runs.types";
+import { assignExclusions, assignNotes } from "@/src/utils/runs/annotations";
+import { findDuplicates } from "@/src/utils/runs/duplicates";
 
-type AnnotationsByRunId = ReadonlyMap<string, RunAnnotation>;
+const EMPTY_LIST: readonly never[] = [];
 
-function createEntry(run: Run, annotation: RunAnnotation | undefined): RunEntry {
-    const note = annotation?.note ?? "";
-    return { run, note, excluded: annotation?.excluded ?? false, recordingCount: 1 };
-}
+/** Joins runs with their annotations and drops duplicates. `sortedRuns` ascend by `startMs`. */
+export function buildRunLog(
+    sortedRuns: readonly Run[],
+    annotationsById: ReadonlyMap<string, RunAnnotation>,
+): RunLog {
+    const annotations = [...annotationsById.values()];
+    const exclusions = assignExclusions(sortedRuns, annotations);
+    const duplicates = findDuplicates(sortedRuns, exclusions);
+    const hiddenIds = new Set([...duplicates.values()].flat());
+    const shownRuns = sortedRuns.filter((run) => !hiddenIds.has(run.id));
+    const notes = assignNotes(shownRuns, annotations);
 
-/** Returns the recordings of the annotated run, under any id. */
-function listRecordings(entries: RunLog, annotation: RunAnnotation): RunEntry[] {
-    // A run that starts more than one annotation length earlier cannot overlap it by half.
-    const startMs = annotation.startMs - getLengthMs(annotation);
-    return listEntries(entries, { startMs, endMs: annotation.endMs }).filter(({ run }) =>
-        overlapsHalfOfLonger(run, annotation),
-    );
-}
-
-/** Gives each entry, in place, the newest annotation made on any recording of the same run. */
-function inheritAnnotations(entries: RunLog, annotations: AnnotationsByRunId): void {
-    const inherited = new Map<string, RunAnnotation>();
-    for (const annotation of annotations.values()) {
-        for (const entry of listRecordings(entries, annotation)) {
-            const current = inherited.get(entry.run.id) ?? annotations.get(entry.run.id);
-            if (current && current.updatedAtMs >= annotation.updatedAtMs) continue;
-            inherited.set(entry.run.id, annotation);
-            entry.note = annotation.note;
-            entry.excluded = annotation.excluded;
-        }
-    }
-}
-
-/** Joins runs with their annotations and drops duplicates. `sortedRuns` ascend by start time. */
-export function buildRunLog(sortedRuns: readonly Run[], annotations: AnnotationsByRunId): RunLog {
-    const entries = sortedRuns.map((run) => createEntry(run, annotations.get(run.id)));
-    inheritAnnotations(entries, annotations);
-    return mergeDuplicates(entries).sort(
-        (first, second) => first.run.periodTimeMs - second.run.periodTimeMs,
-    );
+    return shownRuns
+        .sort((first, second) => first.periodTimeMs - second.periodTimeMs)
+        .map((run) => ({
+            run,
+            excluded: exclusions.has(run.id),
+            notes: notes.get(run.id) ?? EMPTY_LIST,
+            duplicateIds: duplicates.get(run.id) ?? EMPTY_LIST,
+        }));
 }

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
+import isEqual from "fast-deep-equal";
 
 import type { MeasuredHeartRate, Workout } from "@/src/types/health.types";
 import type { ReadStatus, StoredRun } from "@/src/types/runs.types";
@@ -26,12 +27,44 @@ function getReadStatus({ workout, error }: WorkoutRead, readAtMs: number): ReadS
     return readAtMs - workout.endMs < LATE_DATA_MS ? "provisional" : "complete";
 }
 
-/** An empty read never replaces the measurements of `cachedRun`: revoked access also reads empty. */
+export function isEmptyRead({ heartRate }: WorkoutRead): boolean {
+    return heartRate.durationsSec.length === 0;
+}
+
+function hasTimingChanged(workout: Workout, run: StoredRun): boolean {
+    return (
+        workout.startMs !== run.startMs ||
+        workout.endMs !== run.endMs ||
+        (roundMeasurement(workout.durationSec) ?? 0) !== run.durationSec
+    );
+}
+
+/** A value that the listing lacks is no change: the stored one is kept. */
+export function hasWorkoutChanged(workout: Workout, run: StoredRun): boolean {
+    return (
+        hasTimingChanged(workout, run) ||
+        workout.utcOffsetSec !== run.utcOffsetSec ||
+        (roundMeasurement(workout.distanceM) ?? run.distanceM) !== run.distanceM ||
+        !isEqual(workout.pauses, run.pauses) ||
+        !isEqual(workout.zoneBoundsBpm ?? run.zoneBoundsBpm, run.zoneBoundsBpm)
+    );
+}
+
+/** A health store can lose or hide samples, but a finished workout's heart rate does not shrink. */
+function isDegradedRead({ workout, heartRate }: WorkoutRead, run: StoredRun): boolean {
+    return (
+        !hasTimingChanged(workout, run) &&
+        2 * getHeartRateSec(heartRate) <= getHeartRateSec(run.heartRate)
+    );
+}
+
 export function buildStoredRun(
     read: WorkoutRead,
     cachedRun: StoredRun | undefined,
     { readAtMs, importGeneration }: { readAtMs: number; importGeneration: number },
 ): StoredRun {
+    if (cachedRun && read.error && isEmptyRead(read)) return { ...cachedRun, readStatus: "failed" };
+
     const { workout, heartRate } = read;
     const run: StoredRun = {
         ...workout,
@@ -43,7 +76,7 @@ export function buildStoredRun(
         readStatus: getReadStatus(read, readAtMs),
         importGeneration,
     };
-    if (!cachedRun || getHeartRateSec(heartRate) > 0) return run;
+    if (!cachedRun || !isDegradedRead(read, cachedRun)) return run;
     return {
         ...run,
         heartRate: cachedRun.heartRate,

@@ -1,95 +1,134 @@
-import { millisecondsInWeek } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
 
 import type { HealthAccess, Workout } from "@/src/types/health.types";
-import type { StoredRun } from "@/src/types/runs.types";
+import type { Run, RunLog, StoredRun } from "@/src/types/runs.types";
 import type { SyncRecord } from "@/src/types/sync.types";
 import type { TimeInterval } from "@/src/types/time.types";
-import { getHeartRateSec } from "@/src/utils/heartRate/heartRateTime";
+import {
+    getHeartRateSec,
+    hasEnoughHeartRate,
+    isEstimated,
+} from "@/src/utils/heartRate/heartRateTime";
 import { hasLowCoverage } from "@/src/utils/runs/coverage";
+import { hasWorkoutChanged } from "@/src/utils/sync/storedRun";
 
-// Watches deliver workouts late, and heart rate often arrives after its workout.
-const LATE_DATA_WINDOW_MS = millisecondsInWeek;
+/** The state at the start of a sync. */
+export type SyncInputs = {
+    record: SyncRecord;
+    cachedRuns: ReadonlyMap<string, StoredRun>;
+    startedAtMs: number;
+    /** True for the first sync of a day and for one that the runner asks for. */
+    checksForLateData: boolean;
+};
 
-/** Returns the start of the range to list, or `null` for all history. */
-export function getListingStartMs(
-    record: SyncRecord,
-    cachedRuns: Iterable<StoredRun>,
-): number | null {
-    if (record.lastSyncAtMs === null || record.isReimportPending) return null;
+type HistoryLimit = Pick<HealthAccess, "readableSinceMs">;
 
-    let startMs = record.lastSyncAtMs - LATE_DATA_WINDOW_MS;
-    for (const run of cachedRuns) {
-        if (run.readStatus === "failed" || run.importGeneration !== record.importGeneration)
-            startMs = Math.min(startMs, run.startMs);
-    }
-    return startMs;
+const RECENT_WINDOW_MS = 30 * millisecondsInDay;
+
+export function getRecentStartMs({ record, startedAtMs }: SyncInputs): number {
+    return Math.min(record.lastListingAtMs ?? Infinity, startedAtMs) - RECENT_WINDOW_MS;
 }
 
-/** Whether the health store holds a workout that is neither cached nor in `listedWorkouts`. */
-export function hasUnlistedWorkout(
-    workoutIds: string[],
-    listedWorkouts: Workout[],
-    cachedRuns: ReadonlyMap<string, StoredRun>,
+export function isReadable({ startMs }: TimeInterval, { readableSinceMs }: HistoryLimit): boolean {
+    return readableSinceMs === null || startMs >= readableSinceMs;
+}
+
+/** Whether `run` needs no further read unless its data in the health store changes. */
+export function isFinal(run: StoredRun, { importGeneration }: SyncRecord): boolean {
+    return run.readStatus === "complete" && run.importGeneration === importGeneration;
+}
+
+function isOutdated(run: StoredRun, workout: Workout, record: SyncRecord): boolean {
+    return !isFinal(run, record) || (workout !== run && hasWorkoutChanged(workout, run));
+}
+
+function isIncomplete(
+    { heartRate, durationSec, distanceM }: StoredRun,
+    access: HealthAccess,
 ): boolean {
-    const listedIds = new Set(listedWorkouts.map((workout) => workout.id));
-    return workoutIds.some((id) => !cachedRuns.has(id) && !listedIds.has(id));
-}
-
-function hasChangedTiming(workout: Workout, run: StoredRun): boolean {
     return (
-        workout.startMs !== run.startMs ||
-        workout.endMs !== run.endMs ||
-        Math.abs(Math.max(workout.durationSec, 0) - run.durationSec) >= 1
+        hasLowCoverage(getHeartRateSec(heartRate), durationSec) ||
+        isEstimated(heartRate) ||
+        (distanceM === null && access.canQueryDistance)
     );
 }
 
-function mayHaveLateHeartRate(run: StoredRun, { lastSyncAtMs }: SyncRecord): boolean {
-    const isRecent = run.startMs >= (lastSyncAtMs ?? Infinity) - LATE_DATA_WINDOW_MS;
-    return isRecent && hasLowCoverage(getHeartRateSec(run.heartRate), run.durationSec);
-}
-
-function needsRead(
-    workout: Workout,
-    cachedRun: StoredRun | undefined,
-    record: SyncRecord,
-): boolean {
-    return (
-        !cachedRun ||
-        cachedRun.readStatus === "failed" ||
-        cachedRun.importGeneration !== record.importGeneration ||
-        hasChangedTiming(workout, cachedRun) ||
-        mayHaveLateHeartRate(cachedRun, record)
-    );
-}
-
-/** Returns the workouts whose heart rate must be read, newest first. */
-export function selectWorkoutsToRead(
+/** Returns the workouts that pass `predicate`, newest first. */
+function selectWorkouts(
     workouts: Workout[],
-    cachedRuns: ReadonlyMap<string, StoredRun>,
-    record: SyncRecord,
+    { cachedRuns }: SyncInputs,
+    predicate: (run: StoredRun | undefined, workout: Workout) => boolean,
 ): Workout[] {
     return workouts
-        .filter((workout) => needsRead(workout, cachedRuns.get(workout.id), record))
+        .filter((workout) => predicate(cachedRuns.get(workout.id), workout))
         .sort((first, second) => second.startMs - first.startMs);
 }
 
-export function isReadable({ startMs }: TimeInterval, access: HealthAccess): boolean {
-    return access.status === "granted" && startMs >= (access.readableSinceMs ?? -Infinity);
+export function selectRecentWorkouts(
+    workouts: Workout[],
+    inputs: SyncInputs,
+    access: HealthAccess,
+): Workout[] {
+    return selectWorkouts(workouts, inputs, (run, workout) => {
+        if (!run) return true;
+        if (run.readStatus === "failed") return false;
+        return (
+            isOutdated(run, workout, inputs.record) ||
+            (inputs.checksForLateData && isIncomplete(run, access))
+        );
+    });
+}
+
+export function selectOlderWorkouts(workouts: Workout[], inputs: SyncInputs): Workout[] {
+    return selectWorkouts(
+        workouts,
+        inputs,
+        (run, workout) =>
+            !run || (run.readStatus !== "failed" && isOutdated(run, workout, inputs.record)),
+    );
+}
+
+/** Selects the older runs without heart rate. The watch's app may have shared it since. */
+export function selectBackfillWorkouts(workouts: Workout[], inputs: SyncInputs): Workout[] {
+    if (!inputs.checksForLateData) return [];
+    return selectWorkouts(
+        workouts,
+        inputs,
+        (run, workout) =>
+            run !== undefined &&
+            !isOutdated(run, workout, inputs.record) &&
+            !hasEnoughHeartRate(run.heartRate),
+    );
+}
+
+/** No other selection includes these, so that a run that keeps failing delays no other. */
+export function selectFailedWorkouts(workouts: Workout[], inputs: SyncInputs): Workout[] {
+    return selectWorkouts(workouts, inputs, (run) => run?.readStatus === "failed");
 }
 
 /**
- * Revoked or history-limited access looks like deletion, so a missing run counts as deleted only
- * if it was readable both before and after `workoutIds` was listed.
+ * A history limit looks like deletion, so a missing run counts as deleted only if it was readable
+ * both before and after `workoutIds` was listed.
  */
 export function selectDeletedRunIds(
-    cachedRuns: Iterable<StoredRun>,
+    { cachedRuns }: SyncInputs,
     workoutIds: string[],
-    accessBefore: HealthAccess,
-    accessAfter: HealthAccess,
+    accessBefore: HistoryLimit,
+    accessAfter: HistoryLimit,
 ): string[] {
     const existingIds = new Set(workoutIds);
-    return [...cachedRuns]
+    return [...cachedRuns.values()]
         .filter((run) => !existingIds.has(run.id))
         .filter((run) => isReadable(run, accessBefore) && isReadable(run, accessAfter))
         .map((run) => run.id);
+}
+
+/** Returns the runs whose failed read leaves a figure on screen incomplete. */
+export function listUnreadRuns(runLog: RunLog, limit: HistoryLimit): Run[] {
+    return runLog
+        .filter(
+            ({ run, excluded }) =>
+                run.readStatus === "failed" && !excluded && isReadable(run, limit),
+        )
+        .map((entry) => entry.run);
 }

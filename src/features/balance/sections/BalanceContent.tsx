@@ -9,6 +9,7 @@ import { Zone3SourcesSection } from "@/src/features/balance/sections/Zone3Source
 import { ZoneCheckSection } from "@/src/features/balance/sections/ZoneCheckSection";
 import { Banner } from "@/src/features/components/Banner";
 import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
+import { HistoryLimitNotice } from "@/src/features/components/status/HistoryLimitNotice";
 import { PyramidCard } from "@/src/features/components/zones/PyramidCard";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { usePeriodContext } from "@/src/hooks/usePeriodContext";
@@ -55,6 +56,7 @@ export function BalanceContent({ onTrendPress }: Props): ReactElement {
                 period={period}
                 granularities={["week", "month", "year"]}
             />
+            <HistoryLimitNotice startMs={period.startMs} />
             {hasDriftWarning && (
                 <Banner
                     icon="trending-up"

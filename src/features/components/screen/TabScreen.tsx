@@ -16,12 +16,12 @@ export function TabScreen({ title, scrollProps, children }: Props): ReactElement
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const isSyncing = useSyncStore((state) => state.isSyncing);
-    const startSync = useSyncStore((state) => state.startSync);
+    const refreshRuns = useSyncStore((state) => state.refreshRuns);
     const [isRefreshing, setIsRefreshing] = useState(false);
 
-    async function refreshRuns(): Promise<void> {
+    async function handleRefresh(): Promise<void> {
         setIsRefreshing(true);
-        await startSync();
+        await refreshRuns();
         setIsRefreshing(false);
     }
 
@@ -33,7 +33,7 @@ export function TabScreen({ title, scrollProps, children }: Props): ReactElement
                 refreshControl={
                     <RefreshControl
                         refreshing={isRefreshing}
-                        onRefresh={refreshRuns}
+                        onRefresh={handleRefresh}
                         tintColor={colors.secondaryText}
                     />
                 }

@@ -3,15 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/features/components/AppText";
 import { ProgressBar } from "@/src/features/components/ProgressBar";
-import { useSyncStore } from "@/src/hooks/useStores";
+import { useImportProgress } from "@/src/hooks/useImportProgress";
 import { formatInteger } from "@/src/utils/format/quantities";
 
-// A smaller import ends too soon to read, and the bar would only shift the screen.
-const MIN_VISIBLE_RUN_COUNT = 10;
-
 export function ImportProgress(): ReactElement | null {
-    const progress = useSyncStore((state) => state.progress);
-    if (!progress || progress.totalCount < MIN_VISIBLE_RUN_COUNT) return null;
+    const progress = useImportProgress();
+    if (!progress) return null;
 
     const { completedCount, totalCount } = progress;
     const label = `Importing ${formatInteger(completedCount)} of ${formatInteger(totalCount)}`;

@@ -13,7 +13,7 @@ export function RunDataBoundary({ children }: { children: ReactNode }): ReactEle
     const hasSynced = useSyncStore((state) => state.record.lastSyncAtMs) !== null;
     const hasFailed = useSyncStore((state) => state.failure !== null);
 
-    if (!hasRuns && (hasFailed || !hasAccess)) return <SyncFailureNotice layout="emptyState" />;
+    if (!hasRuns && (hasFailed || !hasAccess)) return <SyncFailureNotice />;
     if (!hasRuns && !hasSynced) {
         return (
             <EmptyState
@@ -27,7 +27,7 @@ export function RunDataBoundary({ children }: { children: ReactNode }): ReactEle
     }
     return (
         <>
-            <SyncFailureNotice layout="banner" />
+            <SyncFailureNotice />
             <ImportProgress />
             {children}
         </>

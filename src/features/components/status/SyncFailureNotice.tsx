@@ -2,39 +2,76 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/src/features/components/Banner";
 import { Button } from "@/src/features/components/Button";
+import { ButtonRow } from "@/src/features/components/ButtonRow";
 import { EmptyState } from "@/src/features/components/EmptyState";
 import { AccessActions } from "@/src/features/components/status/AccessActions";
 import { ACCESS_MESSAGES, FAILURE_MESSAGES } from "@/src/features/components/status/statusMessages";
+import { useAppNavigation } from "@/src/hooks/useAppNavigation";
+import { useRunLog } from "@/src/hooks/useRunLog";
 import { useSyncStore } from "@/src/hooks/useStores";
+import { formatCount } from "@/src/utils/format/quantities";
+import { listUnreadRuns } from "@/src/utils/sync/syncDecisions";
 
-type Props = { layout: "banner" | "emptyState" };
+function RetryButton(): ReactElement {
+    const isSyncing = useSyncStore((state) => state.isSyncing);
+    const refreshRuns = useSyncStore((state) => state.refreshRuns);
+    return (
+        <Button
+            label={isSyncing ? "Syncing…" : "Retry"}
+            disabled={isSyncing}
+            onPress={refreshRuns}
+        />
+    );
+}
 
-/** Explains a failed sync or missing access, with the action that resolves it. */
-export function SyncFailureNotice({ layout }: Props): ReactElement | null {
-    const healthAccess = useSyncStore((state) => state.record.healthAccess);
+/** Explains a failed sync or missing access: as a banner above stored runs, or else in their place. */
+export function SyncFailureNotice(): ReactElement | null {
+    const navigation = useAppNavigation();
+    const runLog = useRunLog();
+    const record = useSyncStore((state) => state.record);
     const failure = useSyncStore((state) => state.failure);
-    const startSync = useSyncStore((state) => state.startSync);
-    const Container = layout === "banner" ? Banner : EmptyState;
+    const hasRuns = runLog.length > 0;
+    const Container = hasRuns ? Banner : EmptyState;
 
-    if (failure) {
+    if (failure && failure !== "runReadFailed") {
         return (
             <Container icon="sync-alert" tone="warning" {...FAILURE_MESSAGES[failure]}>
-                <Button label="Retry" onPress={startSync} />
+                <RetryButton />
             </Container>
         );
     }
-    if (healthAccess === "granted") return null;
+    if (record.healthAccess !== "granted") {
+        const { title, message } = ACCESS_MESSAGES[record.healthAccess];
+        return (
+            <Container
+                icon="heart-off-outline"
+                tone="warning"
+                title={title}
+                message={hasRuns ? `Your imported runs are kept. ${message}` : message}
+            >
+                <AccessActions />
+            </Container>
+        );
+    }
 
-    const { title, message } = ACCESS_MESSAGES[healthAccess];
-    const cacheNotice = layout === "banner" ? "Your imported runs are kept. " : "";
+    const unreadRuns = listUnreadRuns(runLog, record);
+    const newestUnreadRun = unreadRuns.at(-1);
+    if (!newestUnreadRun) return null;
     return (
-        <Container
-            icon="heart-off-outline"
+        <Banner
+            icon="sync-alert"
             tone="warning"
-            title={title}
-            message={cacheNotice + message}
+            title={`Couldn’t read ${formatCount(unreadRuns.length, "run")}`}
+            message="Your totals may be incomplete. If a run keeps failing, you can exclude it."
         >
-            <AccessActions />
-        </Container>
+            <ButtonRow>
+                <RetryButton />
+                <Button
+                    label={unreadRuns.length === 1 ? "Show the run" : "Show the latest"}
+                    variant="secondary"
+                    onPress={() => navigation.navigate("RunDetail", { runId: newestUnreadRun.id })}
+                />
+            </ButtonRow>
+        </Banner>
     );
 }

@@ -3,6 +3,10 @@ import type { SyncFailure } from "@/src/types/sync.types";
 
 type StatusMessage = { title: string; message: string };
 
+/** iOS lets an app open only its own page in Settings, which has no Health switches. */
+export const IOS_PERMISSION_STEPS =
+    "“Open settings” shows this app’s page. Go back from there to Settings, open Privacy & Security › Health › Mostly Easy";
+
 export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, StatusMessage> = {
     denied: {
         title: "No access to your health data",
@@ -11,8 +15,7 @@ export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, Sta
     },
     unknown: {
         title: "Can’t see your health data",
-        message:
-            "Either access is off, or Health has no workouts with heart rate yet. In Settings, go to Privacy & Security › Health › Mostly Easy and turn on Workouts and Heart Rate.",
+        message: `Either access is off, or Health has no workouts with heart rate yet. ${IOS_PERMISSION_STEPS} and turn on Workouts and Heart Rate.`,
     },
     unavailable: {
         title: "Health data isn’t available",
@@ -21,7 +24,7 @@ export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, Sta
     },
 };
 
-export const FAILURE_MESSAGES: Record<SyncFailure, StatusMessage> = {
+export const FAILURE_MESSAGES: Record<Exclude<SyncFailure, "runReadFailed">, StatusMessage> = {
     readFailed: {
         title: "Couldn’t finish syncing",
         message: "Some of your health data couldn’t be read. Nothing was lost.",

@@ -18,8 +18,13 @@ import type { RootStackParams } from "@/src/types/navigation.types";
 type Props = NativeStackScreenProps<RootStackParams, "RunDetail">;
 
 export function RunDetailScreen({ route, navigation }: Props): ReactElement {
-    const entry = useRunLog().findLast(({ run }) => run.id === route.params.runId);
-    const annotateRun = useAnnotationsStore((state) => state.annotateRun);
+    const { runId } = route.params;
+    // A sync can replace the open run with a better duplicate.
+    const entry = useRunLog().findLast(
+        ({ run, duplicateIds }) => run.id === runId || duplicateIds.includes(runId),
+    );
+    const setNote = useAnnotationsStore((state) => state.setNote);
+    const setExcluded = useAnnotationsStore((state) => state.setExcluded);
 
     if (!entry) {
         return (
@@ -27,7 +32,7 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
                 <EmptyState
                     icon="run"
                     title="This run is no longer listed"
-                    message="It was deleted from your health data, or another recording of it now counts."
+                    message="It was deleted from your health data."
                 >
                     <Button label="Go back" onPress={navigation.goBack} />
                 </EmptyState>
@@ -36,6 +41,7 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
     }
 
     const { run } = entry;
+    const notes = entry.notes.length > 0 ? entry.notes : [{ ...run, runId: run.id, note: "" }];
     return (
         <StackScreen>
             <RunSummarySection entry={entry} />
@@ -45,15 +51,18 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
                     label="Exclude from analysis"
                     description="Leaves this run out of every total and shape."
                     value={entry.excluded}
-                    onChange={(excluded) => annotateRun(run, { excluded })}
+                    onChange={(excluded) => setExcluded(run, excluded)}
                 />
             </Card>
             <UnsavedChangesBanner />
-            <NoteSection
-                key={run.id}
-                savedNote={entry.note}
-                onSave={(note) => annotateRun(run, { note })}
-            />
+            {notes.map((annotation, index) => (
+                <NoteSection
+                    key={annotation.runId}
+                    title={notes.length > 1 ? `Note ${index + 1}` : "Note"}
+                    savedNote={annotation.note}
+                    onSave={(note) => setNote(annotation, note)}
+                />
+            ))}
         </StackScreen>
     );
 }

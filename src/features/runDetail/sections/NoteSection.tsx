@@ -8,10 +8,10 @@ import { TextField } from "@/src/features/components/TextField";
 
 const MAX_NOTE_LENGTH = 500;
 
-type Props = { savedNote: string; onSave(note: string): void };
+type Props = { title: string; savedNote: string; onSave(note: string): void };
 
 /** Saves on blur, on unmount, and when the app leaves the foreground. */
-export function NoteSection({ savedNote, onSave }: Props): ReactElement {
+export function NoteSection({ title, savedNote, onSave }: Props): ReactElement {
     const [draft, setDraft] = useState(savedNote);
 
     function saveDraft(): void {
@@ -38,7 +38,7 @@ export function NoteSection({ savedNote, onSave }: Props): ReactElement {
         <Card>
             <View style={styles.header}>
                 <AppText variant="heading" role="heading">
-                    Note
+                    {title}
                 </AppText>
                 <AppText
                     variant="caption"
@@ -49,7 +49,7 @@ export function NoteSection({ savedNote, onSave }: Props): ReactElement {
                 </AppText>
             </View>
             <TextField
-                aria-label="Note"
+                aria-label={title}
                 placeholder="How did it feel?"
                 multiline
                 maxLength={MAX_NOTE_LENGTH}

@@ -10,7 +10,7 @@ import type { RunEntry } from "@/src/types/runs.types";
 import { formatDistance, formatDuration } from "@/src/utils/format/quantities";
 
 export function RunSummarySection({
-    entry: { run, recordingCount },
+    entry: { run, duplicateIds },
 }: {
     entry: RunEntry;
 }): ReactElement {
@@ -54,9 +54,9 @@ export function RunSummarySection({
                         </View>
                     ))}
                 </View>
-                {recordingCount > 1 && (
+                {duplicateIds.length > 0 && (
                     <AppText variant="caption" color="secondaryText">
-                        Recorded {recordingCount} times, counted once
+                        Recorded {duplicateIds.length + 1} times, counted once
                     </AppText>
                 )}
             </Card>

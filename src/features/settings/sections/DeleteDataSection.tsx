@@ -17,7 +17,7 @@ export function DeleteDataSection(): ReactElement {
                 "This removes your imported runs, notes and settings from Mostly Easy, and can’t be undone. The workouts in your health data are not touched.",
             confirmLabel: "Delete",
         });
-        if (isConfirmed) await deleteAllData().catch(() => setHasFailed(true));
+        if (isConfirmed) setHasFailed(!(await deleteAllData()));
     }
 
     return (
@@ -27,7 +27,7 @@ export function DeleteDataSection(): ReactElement {
                     icon="alert-circle-outline"
                     tone="warning"
                     title="Couldn’t delete your data"
-                    message="Try again, or restart your phone first."
+                    message="Your phone may be out of space. Free some up, then try again."
                 />
             )}
             <Button label="Delete all app data" variant="destructive" onPress={confirmDeletion} />
