@@ -32,6 +32,7 @@ const FEATURES = [
     "balance",
     "calendar",
     "components",
+    "guide",
     "launch",
     "myZones",
     "onboarding",

@@ -16,7 +16,7 @@ test("a widget's link opens Balance on the current week from any screen", async 
 
     await openUrl("mostlyeasy://balance");
 
-    expect(screen.getByText("11 Jan – 17 Jan 2027")).toBeVisible();
+    expect(screen.getByText("11 – 17 Jan 2027")).toBeVisible();
     expect(screen.getByText("Zone breakdown")).toBeVisible();
 });
 

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from "@react-navigatio
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { GuideScreen } from "@/src/features/guide/screens/GuideScreen";
 import { MyZonesScreen } from "@/src/features/myZones/screens/MyZonesScreen";
 import { OnboardingScreen } from "@/src/features/onboarding/screens/OnboardingScreen";
 import {
@@ -51,6 +52,11 @@ export function RootNavigator(): ReactElement {
                             name="RunDetail"
                             component={RunDetailScreen}
                             options={{ title: "Run" }}
+                        />
+                        <Stack.Screen
+                            name="Guide"
+                            component={GuideScreen}
+                            options={{ title: "Zones and verdicts" }}
                         />
                         <Stack.Screen
                             name="MyZones"

@@ -4,21 +4,25 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { SettingsStore } from "@/src/store/settings.store";
 import type { Granularity, Period } from "@/src/types/time.types";
 import type { ZoneIndex } from "@/src/types/zones.types";
-import { containsTime, getPeriod } from "@/src/utils/periods/periods";
+import { getAnchorMs } from "@/src/utils/periods/periodContext";
+import { getPeriod } from "@/src/utils/periods/periods";
 
 /** The selection that Balance and Volume share. */
 type SelectionState = {
     /** Start of the current day. */
     todayMs: number;
-    /** A time inside the selected period. */
-    anchorMs: number;
+    /** A time inside the selected period. `null` follows today. */
+    anchorMs: number | null;
     granularity: Granularity;
     highlightedZone: ZoneIndex | null;
+    /** Each increment makes Volume scroll back to the selected period. */
+    scrollRequestCount: number;
     selectPeriod(period: Period): void;
     selectCurrentWeek(): void;
     setGranularity(granularity: Granularity): void;
     setHighlightedZone(zoneIndex: ZoneIndex | null): void;
-    /** Reads the clock. A selection on the current period moves to the new day. */
+    requestScroll(): void;
+    /** Reads the clock. */
     refreshToday(): void;
 };
 
@@ -31,35 +35,37 @@ function readTodayMs(): number {
 export function createSelectionStore(settingsStore: SettingsStore): SelectionStore {
     return createStore<SelectionState>((set, get) => ({
         todayMs: readTodayMs(),
-        anchorMs: readTodayMs(),
+        anchorMs: null,
         granularity: "week",
         highlightedZone: null,
+        scrollRequestCount: 0,
         selectPeriod(period) {
-            const { todayMs } = get();
-            set({ anchorMs: containsTime(period, todayMs) ? todayMs : period.startMs });
+            set({ anchorMs: getAnchorMs(period, get().todayMs) });
         },
         selectCurrentWeek() {
-            const todayMs = readTodayMs();
-            set({ todayMs, anchorMs: todayMs, granularity: "week", highlightedZone: null });
+            set({
+                todayMs: readTodayMs(),
+                anchorMs: null,
+                granularity: "week",
+                highlightedZone: null,
+            });
         },
         setGranularity(granularity) {
             set({ granularity });
+            // An anchor on the first or last day of a week would leave it when the week start changes.
+            const { anchorMs, selectPeriod } = get();
+            const { weekStart } = settingsStore.getState().settings;
+            if (granularity === "week" && anchorMs !== null)
+                selectPeriod(getPeriod(anchorMs, "week", weekStart));
         },
         setHighlightedZone(highlightedZone) {
             set({ highlightedZone });
         },
+        requestScroll() {
+            set({ scrollRequestCount: get().scrollRequestCount + 1 });
+        },
         refreshToday() {
-            const { todayMs: previousTodayMs, anchorMs, granularity } = get();
-            const todayMs = readTodayMs();
-            if (todayMs === previousTodayMs) return;
-
-            const selectedPeriod = getPeriod(
-                anchorMs,
-                granularity,
-                settingsStore.getState().settings.weekStart,
-            );
-            const followsToday = containsTime(selectedPeriod, previousTodayMs);
-            set({ todayMs, anchorMs: followsToday ? todayMs : anchorMs });
+            set({ todayMs: readTodayMs() });
         },
     }));
 }

@@ -61,7 +61,7 @@ export const EASY_COLOR: Color = "#14B8A6";
 
 export const CHARACTER_COLORS: Record<RunCharacter, FillColors> = {
     easy: { fill: EASY_COLOR, text: "#111827" },
-    mixed: { fill: "#7C3AED", text: "#FFFFFF" },
+    mixed: { fill: "#C4B5FD", text: "#111827" },
     moderate: { fill: "#EAB308", text: "#111827" },
     hard: { fill: "#E11D48", text: "#FFFFFF" },
 };

@@ -17,5 +17,6 @@ export type RootStackParams = {
     RunDetail: { runId: string };
     /** The parameters replace initial values of the form. */
     MyZones: { method?: ZoneInput["method"]; overridesRecordedBounds?: boolean } | undefined;
+    Guide: undefined;
     Privacy: undefined;
 };

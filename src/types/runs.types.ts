@@ -58,10 +58,11 @@ export type CountedEntry = RunEntry & { run: ZonedRun; excluded: false };
 export type RunLog = readonly RunEntry[];
 
 export type PeriodSummary = {
-    /** `zoneSec`, `runCount` and `durationSec` cover counted runs only. */
+    /** `zoneSec`, `runCount`, `durationSec` and `distanceM` cover counted runs only. */
     zoneSec: ZoneValues;
     runCount: number;
     durationSec: number;
+    distanceM: number;
     excludedCount: number;
     noZoneDataCount: number;
 };

@@ -11,7 +11,7 @@ import {
 import type { WidgetSnapshot } from "@/src/types/widgets.types";
 import { computePyramidGeometry } from "@/src/utils/charts/pyramidGeometry";
 import { formatZoneAbbreviation, VERDICT_LABELS } from "@/src/utils/format/labels";
-import { formatWholePct } from "@/src/utils/format/quantities";
+import { formatZoneShare } from "@/src/utils/format/shares";
 import { BALANCE_URL } from "@/src/utils/links/deepLinks";
 import { IDEAL_ZONE_PCT } from "@/src/utils/zones/idealShapes";
 import { getVerdictTone } from "@/src/utils/zones/verdict";
@@ -81,7 +81,7 @@ function buildWeekBody(
     );
     const rows = DESCENDING_ZONE_INDEXES.map((zoneIndex) => ({
         label: formatZoneAbbreviation(zoneIndex),
-        share: formatWholePct(weekZonePct[zoneIndex]),
+        share: formatZoneShare(weekZonePct, zoneIndex, 0),
         barWidth: barWidths[zoneIndex],
         color: ZONE_COLORS[zoneIndex],
     }));

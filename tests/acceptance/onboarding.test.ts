@@ -16,7 +16,7 @@ describe("1. First launch, permission granted", () => {
     test("Balance shows the pyramid of the current week", () => {
         const rows = screen.getAllByHintText("Highlights this zone on Volume");
 
-        expect(screen.getByText("11 Jan – 17 Jan 2027")).toBeVisible();
+        expect(screen.getByText("11 – 17 Jan 2027")).toBeVisible();
         expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
             "Zone 5, 3 minutes, 3 percent, ideal 3 percent",
             "Zone 4, 5 minutes, 5 percent, ideal 5 percent",

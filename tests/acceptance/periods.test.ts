@@ -42,13 +42,16 @@ describe("9. Volume granularity", () => {
     });
 
     test.each([
-        ["December 2026", 75],
-        ["January 2027", 45],
-    ])("the sum of the %s bar equals its Period Detail total", async (month, minutes) => {
-        await pressButton(new RegExp(`^${month}, ${minutes} minutes`));
+        ["December 2026", 75, "2 runs · 1 h 15 min · 16 km"],
+        ["January 2027", 45, "1 run · 45 min · 8.0 km"],
+    ])(
+        "the sum of the %s bar equals its Period Detail total",
+        async (month, minutes, expectedTotals) => {
+            await pressButton(new RegExp(`^${month}, ${minutes} minutes`));
 
-        expect(screen.getByText(new RegExp(`^${minutes} min in zones`))).toBeVisible();
-    });
+            expect(screen.getByText(expectedTotals)).toBeVisible();
+        },
+    );
 });
 
 describe("11. Offline", () => {
@@ -66,12 +69,12 @@ describe("11. Offline", () => {
 
     test("Balance shows the period, and no error for the failed request", () => {
         expect(global.fetch).toHaveBeenCalledTimes(1);
-        expect(screen.getByText("1 run · 45 min")).toBeVisible();
+        expect(screen.getByText(/^1 run · 45 min · /)).toBeVisible();
         expect(screen.queryByRole("alert")).toBeNull();
     });
 
     test.each([
-        ["Volume", /^4 Jan – 10 Jan 2027, 45 minutes/],
+        ["Volume", /^4 – 10 Jan 2027, 45 minutes/],
         ["Calendar", "Tue 5 Jan, Easy"],
     ])("%s shows the run", async (tab, label) => {
         await openTab(tab);
@@ -82,6 +85,6 @@ describe("11. Offline", () => {
     test("Run Detail opens", async () => {
         await openRunDetail("Tue 5 Jan");
 
-        expect(screen.getByLabelText("Duration, 45 min")).toBeVisible();
+        expect(screen.getByLabelText("Duration, 45:00")).toBeVisible();
     });
 });

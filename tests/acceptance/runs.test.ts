@@ -58,7 +58,7 @@ describe("5. Exclusion", () => {
     });
 
     test("the Balance totals drop by the minutes of the run", () => {
-        expect(screen.getByText("1 run · 40 min so far")).toBeVisible();
+        expect(screen.getByText(/^1 run · 40 min · /)).toBeVisible();
         expect(screen.getByLabelText(/^Zone 1, 40 minutes, 100 percent/)).toBeVisible();
     });
 
@@ -118,17 +118,17 @@ describe("8. No zone data", () => {
     test("a run without zone bounds is listed with the label", async () => {
         await openPeriodDetail();
 
-        const row = screen.getByRole("button", { name: "Tue 12 Jan" });
+        const row = screen.getByRole("button", { name: /^Tue 12 Jan/ });
         expect(within(row).getByText("No zone data")).toBeVisible();
     });
 
     test("it is absent from the Balance totals", () => {
-        expect(screen.getByText("1 run · 40 min so far")).toBeVisible();
+        expect(screen.getByText(/^1 run · 40 min · /)).toBeVisible();
     });
 
     test("it is absent from the Volume totals", async () => {
         await openTab("Volume");
 
-        expect(screen.getByLabelText(/^11 Jan – 17 Jan 2027, 40 minutes,/)).toBeVisible();
+        expect(screen.getByLabelText(/^11 – 17 Jan 2027, 40 minutes,/)).toBeVisible();
     });
 });

@@ -22,7 +22,7 @@ export function openPeriodDetail() {
 /** Opens the run of the selected period whose row shows `date`, such as "Tue 12 Jan". */
 export async function openRunDetail(date) {
     await openPeriodDetail();
-    await pressElement(screen.getByText(date));
+    await pressElement(screen.getByText(new RegExp(`^${date} · `)));
 }
 
 /** Closes the top screen as the native header button or back gesture does. */

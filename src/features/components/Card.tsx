@@ -5,9 +5,15 @@ import { AppText } from "@/src/features/components/AppText";
 import { RADII, SPACING } from "@/src/theme/tokens";
 import { useColors } from "@/src/theme/useColors";
 
-type Props = { title?: string; style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = {
+    title?: string;
+    /** A short value at the end of the title's line. */
+    detail?: string;
+    style?: StyleProp<ViewStyle>;
+    children: ReactNode;
+};
 
-export function Card({ title, style, children }: Props): ReactElement {
+export function Card({ title, detail, style, children }: Props): ReactElement {
     const colors = useColors();
     return (
         <View
@@ -18,9 +24,20 @@ export function Card({ title, style, children }: Props): ReactElement {
             ]}
         >
             {title ? (
-                <AppText variant="heading" role="heading">
-                    {title}
-                </AppText>
+                <View style={styles.header}>
+                    <AppText variant="heading" role="heading" style={styles.title}>
+                        {title}
+                    </AppText>
+                    {detail ? (
+                        <AppText
+                            variant="caption"
+                            color="secondaryText"
+                            maxFontSizeMultiplier={1.1}
+                        >
+                            {detail}
+                        </AppText>
+                    ) : null}
+                </View>
             ) : null}
             {children}
         </View>
@@ -29,4 +46,6 @@ export function Card({ title, style, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.item, padding: SPACING.card, borderWidth: 1, borderRadius: RADII.card },
+    header: { flexDirection: "row", alignItems: "center" },
+    title: { flex: 1 },
 });

@@ -43,8 +43,6 @@ export function SegmentedControl<Value extends string>({
                         variant="label"
                         color={option === value ? "inverseText" : "text"}
                         align="center"
-                        numberOfLines={1}
-                        adjustsFontSizeToFit
                     >
                         {labels[option]}
                     </AppText>
@@ -55,12 +53,18 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-    track: { flexDirection: "row", padding: 2, borderWidth: 1, borderRadius: RADII.track },
+    track: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        padding: 2,
+        borderWidth: 1,
+        borderRadius: RADII.track,
+    },
     segment: {
-        flex: 1,
+        flexGrow: 1,
         minHeight: MIN_TOUCH_SIZE,
         justifyContent: "center",
-        paddingHorizontal: 4,
+        paddingHorizontal: 7,
         borderRadius: RADII.control,
     },
 });

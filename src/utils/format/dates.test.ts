@@ -10,6 +10,8 @@ test.each([
     ["2026-12-02", "week", "en-GB", "30 Nov – 6 Dec 2026"],
     ["2026-12-30", "week", "en-GB", "28 Dec 2026 – 3 Jan 2027"],
     ["2026-12-02", "week", "en-US", "Nov 30 – Dec 6, 2026"],
+    ["2026-12-16", "week", "en-GB", "14 – 20 Dec 2026"],
+    ["2026-12-16", "week", "en-US", "Dec 14 – Dec 20, 2026"],
     ["2026-12-02", "month", "de-DE", "Dezember 2026"],
     ["2027-01-01", "year", "en-GB", "2027"],
 ])("the title of %s by %s in %s is %s", (date, granularity, locale, expected) => {

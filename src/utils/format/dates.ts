@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { isSameMonth } from "date-fns/isSameMonth";
 import { isSameYear } from "date-fns/isSameYear";
 
 import type { Region } from "@/src/types/settings.types";
@@ -6,6 +7,7 @@ import type { Granularity, Period } from "@/src/types/time.types";
 
 const DATE_STYLES = {
     weekday: { weekday: "short" },
+    day: { day: "numeric" },
     dayMonth: { day: "numeric", month: "short" },
     dayMonthYear: { day: "numeric", month: "short", year: "numeric" },
     weekdayDayMonth: { weekday: "short", day: "numeric", month: "short" },
@@ -42,16 +44,42 @@ const TITLE_STYLES: Record<Exclude<Granularity, "week">, DateStyle> = {
     year: "year",
 };
 
-/** "30 Nov – 6 Dec 2026", "December 2026" */
-export function formatPeriodTitle(
-    { granularity, startMs, endMs }: Period,
+/** Non-breaking spaces let a long range wrap only at the dash. */
+function joinRange(firstText: string, lastText: string): string {
+    return [...new Set([firstText, lastText])]
+        .map((text) => text.replaceAll(" ", "\u00A0"))
+        .join(" – ");
+}
+
+/** Leaves out of the first date what the last one repeats. */
+function getRangeStartStyle(firstMs: number, lastMs: number, formatDate: DateFormatter): DateStyle {
+    if (!isSameYear(firstMs, lastMs)) return "dayMonthYear";
+    const isDayFirst = formatDate(lastMs, "dayMonthYear").startsWith(
+        `${formatDate(lastMs, "day")} `,
+    );
+    return isDayFirst && isSameMonth(firstMs, lastMs) ? "day" : "dayMonth";
+}
+
+/** Names one or more consecutive periods: "14 – 20 Dec 2026", "2024 – 2026". */
+export function formatPeriodRange(
+    { granularity, startMs }: Period,
+    { endMs }: Period,
     formatDate: DateFormatter,
 ): string {
-    if (granularity !== "week") return formatDate(startMs, TITLE_STYLES[granularity]);
     const lastMs = endMs - 1;
-    const startStyle = isSameYear(startMs, lastMs) ? "dayMonth" : "dayMonthYear";
-    // Non-breaking spaces let a long title wrap only at the dash.
-    return [formatDate(startMs, startStyle), formatDate(lastMs, "dayMonthYear")]
-        .map((date) => date.replaceAll(" ", "\u00A0"))
-        .join(" – ");
+    if (granularity === "month" || granularity === "year") {
+        const style = TITLE_STYLES[granularity];
+        return joinRange(formatDate(startMs, style), formatDate(lastMs, style));
+    }
+    return joinRange(
+        formatDate(startMs, getRangeStartStyle(startMs, lastMs, formatDate)),
+        formatDate(lastMs, "dayMonthYear"),
+    );
+}
+
+/** "30 Nov – 6 Dec 2026", "December 2026" */
+export function formatPeriodTitle(period: Period, formatDate: DateFormatter): string {
+    return period.granularity === "week"
+        ? formatPeriodRange(period, period, formatDate)
+        : formatDate(period.startMs, TITLE_STYLES[period.granularity]);
 }

@@ -28,6 +28,9 @@ export const GRANULARITY_LABELS: Record<Granularity, string> = {
     year: "Year",
 };
 
+/** Indexed by `ZoneIndex`. */
+export const ZONE_LABELS = ["Recovery", "Endurance", "Moderate", "Threshold", "Maximum"];
+
 export function formatZoneName(zoneIndex: number): string {
     return `Zone ${zoneIndex + 1}`;
 }

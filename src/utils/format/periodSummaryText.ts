@@ -1,17 +1,25 @@
 import type { PeriodSummary } from "@/src/types/runs.types";
+import type { DistanceUnit } from "@/src/types/settings.types";
 import { sumValues } from "@/src/utils/collections/arrays";
-import { formatCount, formatDuration, joinDetails } from "@/src/utils/format/quantities";
+import {
+    formatCount,
+    formatDistance,
+    formatDuration,
+    joinDetails,
+} from "@/src/utils/format/quantities";
 import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
 
-/** "4 runs · 4 h 29 min so far" */
-export function formatPeriodTotals(summary: PeriodSummary, isCurrent: boolean): string {
-    const suffix = isCurrent ? " so far" : "";
+/** "4 runs · 4 h 29 min · 41 km" */
+export function formatPeriodTotals(summary: PeriodSummary, unit: DistanceUnit): string {
     if (summary.runCount === 0) {
-        const hasOtherRuns = summary.excludedCount + summary.noZoneDataCount > 0;
-        return (hasOtherRuns ? "No runs counted" : "No runs") + suffix;
+        return summary.excludedCount + summary.noZoneDataCount > 0 ? "No runs counted" : "No runs";
     }
-    const duration = formatDuration(sumValues(summary.zoneSec));
-    return joinDetails([formatCount(summary.runCount, "run"), duration]) + suffix;
+    return joinDetails([
+        formatCount(summary.runCount, "run"),
+        formatDuration(summary.durationSec),
+        summary.distanceM > 0 &&
+            formatDistance(summary.distanceM, unit, summary.distanceM < 10_000 ? 1 : 0),
+    ]);
 }
 
 /** "1 excluded, 1 without zone data", or an empty string when the totals omit nothing. */

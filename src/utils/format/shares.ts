@@ -6,7 +6,7 @@ import {
 } from "@/src/utils/runs/runCharacter";
 import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 import { MAX_HARD_PCT, MAX_ZONE_3_PCT, MIN_POLARIZED_EASY_PCT } from "@/src/utils/zones/verdict";
-import { getIntensityShares } from "@/src/utils/zones/zoneValues";
+import { getSharePct, sumEasyZones } from "@/src/utils/zones/zoneValues";
 
 type Intensity = "easy" | "zone3" | "hard";
 
@@ -56,6 +56,9 @@ export function formatZoneShare(
     return formatShare(zonePct[zoneIndex], ZONE_INTENSITIES[zoneIndex], decimalCount);
 }
 
+/** Rounded down, so that a share under the target never reads as 80%. */
 export function formatEasyShare(zoneSec: ZoneValues, decimalCount: DecimalCount): string {
-    return formatShare(getIntensityShares(zoneSec).easyPct, "easy", decimalCount);
+    const scale = 10 ** decimalCount;
+    const easyPct = Math.floor(getSharePct(scale * sumEasyZones(zoneSec), zoneSec)) / scale;
+    return `${easyPct.toFixed(decimalCount)}%`;
 }

@@ -2,8 +2,9 @@ import type { ZoneIndex, ZoneThresholds, ZoneValues } from "@/src/types/zones.ty
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatZoneName } from "@/src/utils/format/labels";
 import { formatSpokenMinutes } from "@/src/utils/format/quantities";
+import { formatZoneShare } from "@/src/utils/format/shares";
 import { getZone3StartBpm } from "@/src/utils/zones/zoneBounds";
-import { getSharePct, ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
+import { getZonePct, ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
 /** "50 minutes, 40 minutes in Zone 1, 10 minutes in Zone 3" */
 export function formatSpokenZoneTotals(zoneSec: ZoneValues): string {
@@ -22,7 +23,9 @@ export function formatSpokenZone(
     return [
         formatZoneName(zoneIndex),
         formatSpokenMinutes(zoneSec[zoneIndex]),
-        `${Math.round(getSharePct(zoneSec[zoneIndex], zoneSec))} percent`,
+        formatZoneShare(getZonePct(zoneSec), zoneIndex, 0)
+            .replace("<", "under ")
+            .replace("%", " percent"),
         `ideal ${idealPct[zoneIndex]} percent`,
     ].join(", ");
 }

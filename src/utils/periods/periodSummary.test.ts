@@ -31,6 +31,7 @@ test("sums counted runs and counts the others separately", () => {
         zoneSec: [1200, 300, 180, 120, 60],
         runCount: 2,
         durationSec: 1860,
+        distanceM: 16_000,
         excludedCount: 1,
         noZoneDataCount: 1,
     });

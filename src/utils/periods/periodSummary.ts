@@ -9,14 +9,16 @@ export function summarizePeriod(runLog: RunLog, period: TimeInterval): PeriodSum
         zoneSec: [0, 0, 0, 0, 0],
         runCount: 0,
         durationSec: 0,
+        distanceM: 0,
         excludedCount: 0,
         noZoneDataCount: 0,
     };
     for (const entry of listEntries(runLog, period)) {
         if (isCounted(entry)) {
-            const { zoneSec, durationSec } = entry.run;
+            const { zoneSec, durationSec, distanceM } = entry.run;
             summary.runCount++;
             summary.durationSec += durationSec;
+            summary.distanceM += distanceM ?? 0;
             for (let index = 0; index < zoneSec.length; index++) {
                 summary.zoneSec[index] += zoneSec[index];
             }

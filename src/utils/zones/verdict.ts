@@ -1,21 +1,15 @@
-import type {
-    TargetModel,
-    Verdict,
-    VerdictTone,
-    ZoneIndex,
-    ZoneValues,
-} from "@/src/types/zones.types";
+import type { TargetModel, Verdict, VerdictTone, ZoneValues } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
-import { getIntensityShares, ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
+import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 
 export const MIN_VERDICT_MINUTES = 30;
 export const MAX_HARD_PCT = 25;
 export const MAX_ZONE_3_PCT = 20;
 export const MIN_POLARIZED_EASY_PCT = 75;
 
-/** Returns the lowest zone that has more time than the zone below it. */
-export function findInvertedZone(zoneSec: ZoneValues): ZoneIndex | null {
-    return ZONE_INDEXES.find((index) => index > 0 && zoneSec[index] > zoneSec[index - 1]) ?? null;
+/** Returns the lowest zone that has more time than the zone below it, or -1. */
+export function findInvertedZone(zoneSec: ZoneValues): number {
+    return zoneSec.findIndex((seconds, index) => index > 0 && seconds > zoneSec[index - 1]);
 }
 
 export function exceedsZone3Limit(zoneSec: ZoneValues): boolean {
@@ -28,7 +22,7 @@ export function getVerdict(zoneSec: ZoneValues): Verdict {
     if (hardPct > MAX_HARD_PCT) return "topHeavy";
     if (exceedsZone3Limit(zoneSec)) return "middleHeavy";
     if (easyPct >= MIN_POLARIZED_EASY_PCT && hardPct > zone3Pct) return "polarized";
-    return findInvertedZone(zoneSec) === null ? "pyramidal" : "unbalanced";
+    return findInvertedZone(zoneSec) === -1 ? "pyramidal" : "unbalanced";
 }
 
 export function getVerdictTone(verdict: Verdict, targetModel: TargetModel): VerdictTone {

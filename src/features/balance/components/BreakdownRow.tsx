@@ -1,31 +1,27 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Touchable } from "@/src/features/components/Touchable";
 import { ZoneSwatch } from "@/src/features/components/zones/ZoneSwatch";
+import { useIsNarrow } from "@/src/hooks/useIsNarrow";
 import { MIN_TOUCH_SIZE } from "@/src/theme/tokens";
 import { useColors } from "@/src/theme/useColors";
-import type { ZoneIndex } from "@/src/types/zones.types";
+import type { ZoneIndex, ZoneValues } from "@/src/types/zones.types";
+import { formatZoneName } from "@/src/utils/format/labels";
 import {
-    formatDecimalPct,
     formatMinutes,
     formatPointDifference,
     formatSpokenMinutes,
     joinDetails,
 } from "@/src/utils/format/quantities";
+import { formatZoneShare } from "@/src/utils/format/shares";
+import { getZonePct } from "@/src/utils/zones/zoneValues";
 
-// In unscaled points. On a narrower display, each row stacks its values under its label.
-const MIN_TABLE_DISPLAY_WIDTH = 320;
 const COLUMN_FLEX = [50, 60, 74];
 
-function useIsStacked(): boolean {
-    const { width, fontScale } = useWindowDimensions();
-    return width / fontScale < MIN_TABLE_DISPLAY_WIDTH;
-}
-
 export function BreakdownHeader(): ReactElement | null {
-    if (useIsStacked()) return null;
+    if (useIsNarrow()) return null;
     return (
         <View aria-hidden style={styles.header}>
             <AppText variant="caption" color="secondaryText" style={styles.labelColumn}>
@@ -46,29 +42,16 @@ export function BreakdownHeader(): ReactElement | null {
     );
 }
 
-type Props = {
-    label: string;
-    durationSec: number;
-    sharePct: number;
-    idealPct: number;
-    /** Absent for the subtotal row. */
-    zoneIndex?: ZoneIndex;
-    onPress?(): void;
-};
+type Props = { zoneIndex: ZoneIndex; zoneSec: ZoneValues; idealPct: number; onPress(): void };
 
-export function BreakdownRow({
-    label,
-    durationSec,
-    sharePct,
-    idealPct,
-    zoneIndex,
-    onPress,
-}: Props): ReactElement {
+export function BreakdownRow({ zoneIndex, zoneSec, idealPct, onPress }: Props): ReactElement {
     const colors = useColors();
-    const isStacked = useIsStacked();
+    const isStacked = useIsNarrow();
+    const label = formatZoneName(zoneIndex);
+    const durationSec = zoneSec[zoneIndex];
     const minutes = formatMinutes(durationSec);
-    const share = formatDecimalPct(sharePct);
-    const difference = formatPointDifference(sharePct, idealPct);
+    const share = formatZoneShare(getZonePct(zoneSec), zoneIndex, 1);
+    const difference = formatPointDifference(share, idealPct);
 
     return (
         <Touchable
@@ -77,7 +60,7 @@ export function BreakdownRow({
             style={[styles.row, !isStacked && styles.columns, { borderColor: colors.border }]}
         >
             <View style={[styles.label, !isStacked && styles.labelColumn]}>
-                {zoneIndex !== undefined && <ZoneSwatch zoneIndex={zoneIndex} />}
+                <ZoneSwatch zoneIndex={zoneIndex} />
                 <AppText variant="label" style={styles.labelText}>
                     {label}
                 </AppText>
@@ -90,7 +73,6 @@ export function BreakdownRow({
                 [minutes, share, `${difference} pp`].map((value, index) => (
                     <AppText
                         key={index}
-                        variant={zoneIndex === undefined ? "label" : "body"}
                         align="right"
                         style={[styles.value, { flex: COLUMN_FLEX[index] }]}
                     >

@@ -1,59 +1,81 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ChartLabel } from "@/src/features/components/ChartLabel";
 import { Touchable } from "@/src/features/components/Touchable";
 import { useDateFormatter } from "@/src/hooks/useSystem";
-import { EASY_COLOR } from "@/src/theme/colors";
+import { CHARACTER_COLORS } from "@/src/theme/colors";
 import { useColors } from "@/src/theme/useColors";
-import type { TrendBucket } from "@/src/utils/charts/trend";
+import type { TrendBucket } from "@/src/utils/balance/trend";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
-import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
+import { formatEasyShare, formatShare } from "@/src/utils/format/shares";
+import { getVerdict } from "@/src/utils/zones/verdict";
+import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 
-export const TREND_PLOT_HEIGHT = 68;
+export const TREND_LABEL_HEIGHT = 20;
+export const TREND_PLOT_HEIGHT = 84;
 
-type Props = { point: TrendBucket; isSelected: boolean; onPress(): void };
+/** From the bottom of a bar to its top. */
+export const TREND_SERIES = [
+    { key: "easyPct", label: "Easy", color: CHARACTER_COLORS.easy.fill },
+    { key: "zone3Pct", label: "Zone 3", color: CHARACTER_COLORS.moderate.fill },
+    { key: "hardPct", label: "Hard", color: CHARACTER_COLORS.hard.fill },
+] as const;
 
-export function TrendBar({ point: { period, easyPct }, isSelected, onPress }: Props): ReactElement {
+type Props = TrendBucket & { isSelected: boolean; onPress(): void };
+
+export function TrendBar({ period, zoneSec, isSelected, onPress }: Props): ReactElement {
     const colors = useColors();
     const title = formatPeriodTitle(period, useDateFormatter());
-    const onTargetColor = isSelected ? EASY_COLOR : `${EASY_COLOR}8C`;
-    const underTargetColor = isSelected ? colors.secondaryText : colors.mutedFill;
+    const hasShares = getVerdict(zoneSec) !== "tooLittleData";
+    const shares = getIntensityShares(zoneSec);
+    const easyShare = formatEasyShare(zoneSec, 0);
+    const description = hasShares
+        ? `${easyShare} easy, ${formatShare(shares.zone3Pct, "zone3", 0)} in Zone 3 and ${formatShare(shares.hardPct, "hard", 0)} hard`
+        : "too little data";
 
     return (
         <Touchable
-            aria-label={`${title}, ${easyPct === null ? "too little data" : `${easyPct} percent low intensity`}`}
+            aria-label={`${title}: ${description}.`}
             aria-selected={isSelected}
-            disabled={easyPct === null}
             onPress={onPress}
             style={styles.slot}
         >
-            <View style={styles.plot}>
-                {easyPct !== null && (
-                    <View
-                        style={[
-                            styles.bar,
-                            {
-                                height: `${easyPct}%`,
-                                backgroundColor:
-                                    easyPct >= EASY_TARGET_PCT ? onTargetColor : underTargetColor,
-                            },
-                        ]}
-                    />
+            {isSelected && (
+                <View style={styles.label}>
+                    <ChartLabel variant="captionStrong" color="text">
+                        {hasShares ? easyShare : "–"}
+                    </ChartLabel>
+                </View>
+            )}
+            <View style={[styles.bar, !isSelected && styles.unselected]}>
+                {hasShares ? (
+                    TREND_SERIES.map(({ key, color }) => (
+                        <View key={key} style={{ flex: shares[key], backgroundColor: color }} />
+                    ))
+                ) : (
+                    <View style={{ height: 2, backgroundColor: colors.secondaryText }} />
                 )}
             </View>
-            <View
-                style={[
-                    styles.marker,
-                    { backgroundColor: isSelected ? colors.text : colors.border },
-                ]}
-            />
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    slot: { flex: 1, gap: 3, paddingHorizontal: 3 },
-    plot: { height: TREND_PLOT_HEIGHT, justifyContent: "flex-end" },
-    bar: { minHeight: 2, borderRadius: 4 },
-    marker: { height: 3, borderRadius: 2 },
+    slot: { flex: 1, paddingTop: TREND_LABEL_HEIGHT, paddingHorizontal: 2 },
+    label: {
+        position: "absolute",
+        top: 0,
+        left: -16,
+        right: -16,
+        alignItems: "center",
+        pointerEvents: "none",
+    },
+    bar: {
+        height: TREND_PLOT_HEIGHT,
+        flexDirection: "column-reverse",
+        borderRadius: 3,
+        overflow: "hidden",
+    },
+    unselected: { opacity: 0.5 },
 });

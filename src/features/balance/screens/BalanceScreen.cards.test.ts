@@ -14,10 +14,6 @@ describe("a Middle-heavy week of 15/45/35/3/0 minutes", () => {
         ]),
     );
 
-    test("the summary gives the totals so far", () => {
-        expect(screen.getByText("2 runs · 1 h 38 min so far")).toBeVisible();
-    });
-
     test("the pyramid's labels give each zone against its ideal, from the top", () => {
         const rows = screen.getAllByLabelText(/ideal \d+ percent$/);
         expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
@@ -33,20 +29,25 @@ describe("a Middle-heavy week of 15/45/35/3/0 minutes", () => {
         expect(screen.getByText(/^Zone 3 took 36% of your time/)).toBeVisible();
     });
 
-    test("the low figure is compared with the target", () => {
+    test("the easy share is compared with the target", () => {
+        expect(screen.getByLabelText("61.2% easy, target 80%")).toBeVisible();
+    });
+
+    test("the next step reads as sentences with the limit of easy running", () => {
         expect(
-            screen.getByLabelText("Low intensity, 61.2 percent, target 80 percent"),
+            screen.getByLabelText("Easy running raises this share. Easy is under 140 bpm."),
         ).toBeVisible();
     });
 
-    test("the gap is given in minutes", () => {
-        expect(
-            screen.getByText("Running 19 of your harder minutes easy would have reached 80%."),
-        ).toBeVisible();
+    test("the breakdown gives minutes, share and the difference from the ideal", () => {
+        expect(screen.getByLabelText(/^Zone 3.*from ideal$/)).toHaveTextContent(
+            "Zone 33535.7%+23.7 pp",
+        );
     });
 
-    test("the breakdown has a Zone 1 + Zone 2 subtotal", () => {
-        expect(screen.getByLabelText(/^Low \(Z1/)).toHaveTextContent(/60.*61\.2%.*−18\.8 pp/);
+    test("the verdict opens its explanation", async () => {
+        await pressElement(screen.getByLabelText("Verdict: Middle-heavy"));
+        expect(screen.getByText("Over 20% in Zone 3.")).toBeVisible();
     });
 
     test("the largest Zone 3 source is first and opens its run", async () => {
@@ -54,10 +55,10 @@ describe("a Middle-heavy week of 15/45/35/3/0 minutes", () => {
         expect(screen.getByText("47.2%")).toBeVisible();
     });
 
-    test("in a month, the drift warning names this week", async () => {
+    test("in a month, the drift warning opens the current week", async () => {
         await selectOption("Month");
-        expect(screen.getByText(DRIFT_WARNING)).toBeVisible();
-        expect(screen.getByText("This week")).toBeVisible();
+        await pressElement(screen.getByText(DRIFT_WARNING));
+        expect(screen.getByText("11 – 17 Jan 2027")).toBeVisible();
     });
 });
 
@@ -72,23 +73,37 @@ describe("a week with the ideal shape", () => {
         expect(screen.getByLabelText("Verdict: Pyramidal, matches your target")).toBeVisible();
     });
 
-    test("there is no gap", () => {
-        expect(screen.getByText("At or above the 80% target.")).toBeVisible();
-    });
-
     test("nothing reports drift", () => {
         expect(screen.queryByText(DRIFT_WARNING)).toBeNull();
         expect(screen.queryByText("Where Zone 3 came from")).toBeNull();
     });
 });
 
-test("a past Middle-heavy week has no drift warning", async () => {
+test.each([DRIFT_WARNING, "Easy is under 140 bpm."])(
+    "a past Middle-heavy week does not say: %s",
+    async (text) => {
+        await renderOnboardedApp([
+            buildRecording("2027-01-05T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
+            buildRecording("2027-01-12T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
+        ]);
+        await pressElement(screen.getByLabelText("Previous week"));
+        expect(screen.queryByText(text)).toBeNull();
+    },
+);
+
+test("the zone ranges are those of the period's newest run", async () => {
     await renderOnboardedApp([
-        buildRecording("2027-01-05T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
-        buildRecording("2027-01-12T08:00", { zoneMinutes: [10, 10, 20, 0, 0] }),
+        buildRecording("2027-01-11T08:00"),
+        buildRecording("2027-01-12T08:00", { zoneBoundsBpm: [94, 114, 133, 152, 171, 190] }),
     ]);
-    await pressElement(screen.getByLabelText("Previous week"));
-    expect(screen.queryByText(DRIFT_WARNING)).toBeNull();
+    expect(screen.getByText("under 114 bpm")).toBeVisible();
+});
+
+test("the period line gives active time and distance", async () => {
+    await renderOnboardedApp([
+        buildRecording("2027-01-11T08:00", { durationSec: 3000, distanceM: 10_400 }),
+    ]);
+    expect(screen.getByText("1 run · 50 min · 10 km ›")).toBeVisible();
 });
 
 test("the summary names what the totals omit", async () => {

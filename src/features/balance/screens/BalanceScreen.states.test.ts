@@ -20,7 +20,7 @@ jest.mock("@/src/utils/charts/pyramidGeometry", () => ({
     ),
 }));
 
-const WEEK_SUMMARY = "3 runs · 1 h 30 min so far";
+const WEEK_SUMMARY = /^3 runs · 1 h 30 min · /;
 
 async function startImportBlockedAt(readNumber) {
     const device = createDevice({ recordings: buildDailyRecordings(80) });

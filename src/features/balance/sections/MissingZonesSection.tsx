@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
@@ -6,13 +6,17 @@ import { ButtonRow } from "@/src/features/components/ButtonRow";
 import { Card } from "@/src/features/components/Card";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useUpdateSettings } from "@/src/hooks/useStores";
+import type { RunLog } from "@/src/types/runs.types";
 import type { ZoneThresholds } from "@/src/types/zones.types";
-import type { MissingZones } from "@/src/utils/balance/zoneAdvice";
+import { findMissingZones } from "@/src/utils/balance/zoneAdvice";
 import { formatCount } from "@/src/utils/format/quantities";
 
-export function MissingZonesSection({ runCount, watchThresholdsBpm }: MissingZones): ReactElement {
+export function MissingZonesSection({ runLog }: { runLog: RunLog }): ReactElement | null {
     const navigation = useAppNavigation();
     const updateSettings = useUpdateSettings();
+    const missingZones = useMemo(() => findMissingZones(runLog), [runLog]);
+    if (!missingZones) return null;
+    const { runCount, watchThresholdsBpm } = missingZones;
 
     function saveCustomZones(thresholdsBpm: ZoneThresholds): void {
         void updateSettings({

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
@@ -6,11 +6,20 @@ import { ButtonRow } from "@/src/features/components/ButtonRow";
 import { Card } from "@/src/features/components/Card";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useUpdateSettings } from "@/src/hooks/useStores";
-import type { ZoneCheck } from "@/src/utils/balance/zoneAdvice";
+import { checkZones } from "@/src/utils/balance/zoneAdvice";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
 
-export function ZoneCheckSection({ zone3StartBpm, peakBpm, pctOfPeak }: ZoneCheck): ReactElement {
+type Props = { periodContext: PeriodContext };
+
+export function ZoneCheckSection({
+    periodContext: { runLog, todayMs },
+}: Props): ReactElement | null {
     const navigation = useAppNavigation();
     const updateSettings = useUpdateSettings();
+    const zoneCheck = useMemo(() => checkZones(runLog, todayMs), [runLog, todayMs]);
+    if (!zoneCheck) return null;
+
+    const { zone3StartBpm, peakBpm, pctOfPeak } = zoneCheck;
     return (
         <Card title="Your zones may be set too low">
             <AppText>

@@ -10,7 +10,7 @@ import { useHorizontalSwipe } from "@/src/hooks/useHorizontalSwipe";
 import { usePeriodContext } from "@/src/hooks/usePeriodContext";
 import type { Period } from "@/src/types/time.types";
 import { buildMonthGrid } from "@/src/utils/periods/monthGrid";
-import { getClampedPeriod } from "@/src/utils/periods/periodContext";
+import { getAnchorMs, getClampedPeriod } from "@/src/utils/periods/periodContext";
 import { shiftPeriod } from "@/src/utils/periods/periods";
 
 export function CalendarScreen(): ReactElement {
@@ -19,8 +19,8 @@ export function CalendarScreen(): ReactElement {
     const [anchorMs, setAnchorMs] = useState<number | null>(null);
     const month = getClampedPeriod(periodContext, anchorMs ?? periodContext.todayMs, "month");
 
-    function selectMonth({ startMs, endMs }: Period): void {
-        setAnchorMs(endMs > periodContext.todayMs ? null : startMs);
+    function selectMonth(period: Period): void {
+        setAnchorMs(getAnchorMs(period, periodContext.todayMs));
     }
 
     const swipeHandlers = useHorizontalSwipe((direction) =>

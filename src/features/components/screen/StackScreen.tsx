@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from "react-native";
 
 import { useContentStyle } from "@/src/features/components/screen/useContentStyle";
+import { UnsavedChangesBanner } from "@/src/features/components/status/UnsavedChangesBanner";
 import { SPACING } from "@/src/theme/tokens";
 
 type Props = { scrollViewRef?: Ref<ScrollView>; children: ReactNode };
@@ -19,6 +20,7 @@ export function StackScreen({ scrollViewRef, children }: Props): ReactElement {
             keyboardVerticalOffset={useHeaderHeight()}
             style={styles.screen}
         >
+            <UnsavedChangesBanner />
             <ScrollView
                 ref={scrollViewRef}
                 automaticallyAdjustKeyboardInsets

@@ -9,10 +9,15 @@ import { useSyncStore } from "@/src/hooks/useStores";
 import { SPACING } from "@/src/theme/tokens";
 import { useColors } from "@/src/theme/useColors";
 
-type Props = { title: string; scrollProps?: ScrollAnchorProps; children: ReactNode };
+type Props = {
+    title: string;
+    headerControl?: ReactNode;
+    scrollProps?: ScrollAnchorProps;
+    children: ReactNode;
+};
 
 /** A titled, scrolling tab with pull-to-refresh and the sync spinner. */
-export function TabScreen({ title, scrollProps, children }: Props): ReactElement {
+export function TabScreen({ title, headerControl, scrollProps, children }: Props): ReactElement {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const isSyncing = useSyncStore((state) => state.isSyncing);
@@ -27,26 +32,34 @@ export function TabScreen({ title, scrollProps, children }: Props): ReactElement
 
     return (
         <View style={[styles.screen, { paddingTop: insets.top }]}>
+            <UnsavedChangesBanner />
             <ScrollView
                 {...scrollProps}
                 contentContainerStyle={styles.content}
                 refreshControl={
                     <RefreshControl
-                        refreshing={isRefreshing}
+                        refreshing={isRefreshing && isSyncing}
                         onRefresh={handleRefresh}
                         tintColor={colors.secondaryText}
                     />
                 }
             >
                 <View style={styles.header}>
-                    <AppText variant="title" role="heading">
-                        {title}
-                    </AppText>
-                    {isSyncing && !isRefreshing && (
-                        <ActivityIndicator aria-label="Syncing" color={colors.secondaryText} />
-                    )}
+                    <View style={styles.title}>
+                        <AppText variant="title" role="heading">
+                            {title}
+                        </AppText>
+                        <View style={styles.spinner}>
+                            {isSyncing && !isRefreshing && (
+                                <ActivityIndicator
+                                    aria-label="Syncing"
+                                    color={colors.secondaryText}
+                                />
+                            )}
+                        </View>
+                    </View>
+                    <View style={styles.headerControl}>{headerControl}</View>
                 </View>
-                <UnsavedChangesBanner />
                 {children}
             </ScrollView>
         </View>
@@ -55,6 +68,9 @@ export function TabScreen({ title, scrollProps, children }: Props): ReactElement
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    content: { gap: SPACING.section, padding: SPACING.screen },
-    header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+    content: { gap: SPACING.section, padding: SPACING.screen, paddingTop: 8 },
+    header: { flexDirection: "row", flexWrap: "wrap" },
+    title: { flexDirection: "row", alignItems: "center", minHeight: 50 },
+    spinner: { width: 32 },
+    headerControl: { flexGrow: 1, maxWidth: "100%" },
 });

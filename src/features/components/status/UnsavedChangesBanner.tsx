@@ -1,21 +1,28 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "@/src/features/components/Banner";
-import { Button } from "@/src/features/components/Button";
+import { Touchable } from "@/src/features/components/Touchable";
 import { useWritesStore } from "@/src/hooks/useStores";
+import { SPACING } from "@/src/theme/tokens";
 
+/** Place it outside the scrolling content, so that it is visible from wherever the change was made. */
 export function UnsavedChangesBanner(): ReactElement | null {
     const hasFailedWrite = useWritesStore((state) => state.hasFailedWrite);
     const flushPendingWrites = useWritesStore((state) => state.flushPendingWrites);
     if (!hasFailedWrite) return null;
     return (
-        <Banner
-            icon="content-save-alert-outline"
-            tone="warning"
-            title="Your changes aren’t saved yet"
-            message="Your phone may be out of space. Free some up, then save again before you close the app."
-        >
-            <Button label="Save again" variant="secondary" onPress={flushPendingWrites} />
-        </Banner>
+        <Touchable onPress={flushPendingWrites} style={styles.banner}>
+            <Banner
+                icon="content-save-alert-outline"
+                tone="warning"
+                title="Your changes aren’t saved"
+                message="Free some space, then tap to save again."
+            />
+        </Touchable>
     );
 }
+
+const styles = StyleSheet.create({
+    banner: { paddingHorizontal: SPACING.screen, paddingVertical: 8 },
+});

@@ -7,6 +7,9 @@ type StatusMessage = { title: string; message: string };
 export const IOS_PERMISSION_STEPS =
     "“Open settings” shows this app’s page. Go back from there to Settings, open Privacy & Security › Health › Mostly Easy";
 
+export const MISSING_HEART_RATE_HINT =
+    "If your watch recorded heart rate, let its app share it, then use “Re-import all runs” in Settings.";
+
 export const ACCESS_MESSAGES: Record<Exclude<HealthAccessStatus, "granted">, StatusMessage> = {
     denied: {
         title: "No access to your health data",

@@ -1,99 +1,104 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Polygon, Svg } from "react-native-svg";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Touchable } from "@/src/features/components/Touchable";
-import { PyramidBar } from "@/src/features/components/zones/PyramidBar";
-import { useMeasuredWidth } from "@/src/hooks/useMeasuredWidth";
-import { useReducedMotion } from "@/src/hooks/useReducedMotion";
-import { ZONE_COLORS } from "@/src/theme/colors";
-import { useColors } from "@/src/theme/useColors";
-import type { ZoneIndex, ZoneValues } from "@/src/types/zones.types";
-import { computePyramidGeometry } from "@/src/utils/charts/pyramidGeometry";
-import { formatZoneAbbreviation } from "@/src/utils/format/labels";
-import { formatWholePct } from "@/src/utils/format/quantities";
-import { formatSpokenZone } from "@/src/utils/format/zoneText";
+import { PYRAMID_ROW_HEIGHT, PyramidPlot } from "@/src/features/components/zones/PyramidPlot";
+import { ZoneSwatch } from "@/src/features/components/zones/ZoneSwatch";
+import { useIsNarrow } from "@/src/hooks/useIsNarrow";
+import type { ZoneIndex, ZoneThresholds, ZoneValues } from "@/src/types/zones.types";
+import { formatZoneAbbreviation, ZONE_LABELS } from "@/src/utils/format/labels";
+import { formatZoneTime } from "@/src/utils/format/quantities";
+import { formatZoneShare } from "@/src/utils/format/shares";
+import { formatSpokenZone, formatZoneRange } from "@/src/utils/format/zoneText";
 import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
 
-const ROW_HEIGHT = 36;
-const LABEL_WIDTH = 46;
-const ANIMATION_MS = 200;
-// Keeps the outline's stroke inside the SVG viewport.
-const STROKE_MARGIN = 1;
+// In points at the default text size.
+const NAME_WIDTH = 94;
+const SHARE_WIDTH = 54;
+// Above this, two lines of text exceed the height of a bar's row.
+const MAX_INLINE_FONT_SCALE = 1.25;
 
 type Props = {
     zoneSec: ZoneValues;
     idealPct: ZoneValues;
+    thresholdsBpm: ZoneThresholds;
+    /** The value under each share. */
+    rowDetail: "ideal" | "time";
     onSelectZone?(zoneIndex: ZoneIndex): void;
 };
 
-export function Pyramid({ zoneSec, idealPct, onSelectZone }: Props): ReactElement {
-    const colors = useColors();
-    const animationMs = useReducedMotion() ? 0 : ANIMATION_MS;
-    const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
-    const { width, onLayout } = useMeasuredWidth();
-
+/** The plot, with a row of text for each zone: beside its bar, or under the plot with large text. */
+export function Pyramid({
+    zoneSec,
+    idealPct,
+    thresholdsBpm,
+    rowDetail,
+    onSelectZone,
+}: Props): ReactElement {
+    const { fontScale } = useWindowDimensions();
+    const isStacked = useIsNarrow() || fontScale > MAX_INLINE_FONT_SCALE;
     const zonePct = getZonePct(zoneSec);
-    const plotWidth = Math.max(0, width - 2 * labelWidth);
-    const { barWidths, outlinePoints } = computePyramidGeometry(
-        zonePct,
-        idealPct,
-        plotWidth,
-        ROW_HEIGHT,
-    );
 
     return (
-        <View onLayout={onLayout} style={styles.pyramid}>
+        <View>
+            <View
+                style={
+                    isStacked
+                        ? styles.stackedPlot
+                        : {
+                              position: "absolute",
+                              left: NAME_WIDTH * fontScale,
+                              right: SHARE_WIDTH * fontScale,
+                          }
+                }
+            >
+                <PyramidPlot zonePct={zonePct} idealPct={idealPct} />
+            </View>
             {DESCENDING_ZONE_INDEXES.map((zoneIndex) => (
                 <Touchable
                     key={zoneIndex}
                     aria-label={formatSpokenZone(zoneIndex, zoneSec, idealPct)}
+                    aria-valuetext={`${ZONE_LABELS[zoneIndex]}, ${formatZoneRange(zoneIndex, thresholdsBpm)}`}
                     accessibilityHint={onSelectZone && "Highlights this zone on Volume"}
                     onPress={onSelectZone && (() => onSelectZone(zoneIndex))}
-                    style={styles.row}
+                    style={[styles.row, isStacked && styles.stackedRow]}
                 >
-                    <AppText
-                        variant="captionStrong"
-                        color="secondaryText"
-                        style={{ width: labelWidth }}
-                    >
-                        {formatZoneAbbreviation(zoneIndex)}
-                    </AppText>
-                    <PyramidBar
-                        width={barWidths[zoneIndex]}
-                        color={ZONE_COLORS[zoneIndex]}
-                        animationMs={animationMs}
-                    />
-                    <AppText variant="label" align="right" style={{ width: labelWidth }}>
-                        {formatWholePct(zonePct[zoneIndex])}
-                    </AppText>
+                    <View>
+                        <View style={styles.inline}>
+                            {isStacked && <ZoneSwatch zoneIndex={zoneIndex} />}
+                            <AppText variant="captionStrong">
+                                {formatZoneAbbreviation(zoneIndex)} {ZONE_LABELS[zoneIndex]}
+                            </AppText>
+                        </View>
+                        <AppText variant="caption" color="secondaryText">
+                            {formatZoneRange(zoneIndex, thresholdsBpm)}
+                        </AppText>
+                    </View>
+                    <View style={isStacked && styles.inline}>
+                        <AppText variant="label" align="right">
+                            {formatZoneShare(zonePct, zoneIndex, 0)}
+                        </AppText>
+                        <AppText variant="caption" color="secondaryText" align="right">
+                            {rowDetail === "ideal"
+                                ? `ideal ${idealPct[zoneIndex]}`
+                                : formatZoneTime(zoneSec[zoneIndex])}
+                        </AppText>
+                    </View>
                 </Touchable>
             ))}
-            <View aria-hidden style={[StyleSheet.absoluteFill, styles.outline]}>
-                <Svg width="100%" height="100%">
-                    <Polygon
-                        points={outlinePoints
-                            .map(([x, y]) => `${x + labelWidth},${y + STROKE_MARGIN}`)
-                            .join(" ")}
-                        fill="none"
-                        stroke={colors.text}
-                        strokeWidth={1.5}
-                        strokeDasharray="4 3"
-                    />
-                </Svg>
-            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    pyramid: { paddingVertical: STROKE_MARGIN },
     row: {
-        height: ROW_HEIGHT,
+        minHeight: PYRAMID_ROW_HEIGHT,
         flexDirection: "row",
         alignItems: "center",
         justifyContent: "space-between",
     },
-    outline: { pointerEvents: "none" },
+    stackedPlot: { marginBottom: 8 },
+    stackedRow: { flexDirection: "column", alignItems: "flex-start", paddingVertical: 6 },
+    inline: { flexDirection: "row", alignItems: "center", gap: 8 },
 });

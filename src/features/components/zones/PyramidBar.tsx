@@ -23,5 +23,5 @@ export function PyramidBar({ width, color, animationMs }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    bar: { height: 30, borderRadius: RADII.bar },
+    bar: { height: 34, borderRadius: RADII.bar },
 });

@@ -1,79 +1,85 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Line, Svg } from "react-native-svg";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
+import { EasyShareBar } from "@/src/features/components/zones/EasyShareBar";
 import { Pyramid } from "@/src/features/components/zones/Pyramid";
+import { PyramidFooter } from "@/src/features/components/zones/PyramidFooter";
 import { VerdictChip } from "@/src/features/components/zones/VerdictChip";
-import { useColors } from "@/src/theme/useColors";
-import type { Granularity } from "@/src/types/time.types";
-import type { TargetModel, ZoneIndex, ZoneValues } from "@/src/types/zones.types";
-import { VERDICT_LABELS } from "@/src/utils/format/labels";
+import { useSetting } from "@/src/hooks/useStores";
+import type { Period } from "@/src/types/time.types";
+import { formatEasyShare } from "@/src/utils/format/shares";
 import { formatVerdictReason } from "@/src/utils/format/verdictReason";
-import { IDEAL_ZONE_PCT } from "@/src/utils/zones/idealShapes";
+import type { PeriodContext } from "@/src/utils/periods/periodContext";
+import { containsTime } from "@/src/utils/periods/periods";
+import { summarizePeriod } from "@/src/utils/periods/periodSummary";
+import { isCounted, listEntries } from "@/src/utils/runs/runQueries";
+import { EASY_TARGET_PCT, IDEAL_ZONE_PCT } from "@/src/utils/zones/idealShapes";
 import { getVerdict } from "@/src/utils/zones/verdict";
+import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 
-type Props = {
-    zoneSec: ZoneValues;
-    granularity: Granularity;
-    targetModel: TargetModel;
-    onSelectZone?(zoneIndex: ZoneIndex): void;
-};
+type Props = { periodContext: PeriodContext; period: Period } & Pick<
+    ComponentProps<typeof Pyramid>,
+    "rowDetail" | "onSelectZone"
+>;
 
+/** Renders nothing for a period without a counted run. */
 export function PyramidCard({
-    zoneSec,
-    granularity,
-    targetModel,
-    onSelectZone,
-}: Props): ReactElement {
-    const colors = useColors();
-    // A single day is not meant to be balanced, so it gets no verdict.
-    const hasVerdict = granularity !== "day";
+    periodContext: { runLog, todayMs },
+    period,
+    ...pyramidProps
+}: Props): ReactElement | null {
+    const targetModel = useSetting("targetModel");
+    const newestRun = listEntries(runLog, period).findLast(isCounted)?.run;
+    if (!newestRun) return null;
+
+    const { zoneSec } = summarizePeriod(runLog, period);
+    const easyShare = formatEasyShare(zoneSec, 1);
+    // A single day is not meant to be balanced, so it gets no verdict and no target.
+    const hasVerdict = period.granularity !== "day";
+
     return (
-        <Card>
+        <Card style={styles.card}>
             <View style={styles.header}>
-                {hasVerdict ? (
-                    <VerdictChip verdict={getVerdict(zoneSec)} targetModel={targetModel} />
-                ) : (
-                    <AppText variant="heading" role="heading">
-                        Time in zones
+                <View
+                    accessible
+                    aria-label={`${easyShare} easy${hasVerdict ? `, target ${EASY_TARGET_PCT}%` : ""}`}
+                >
+                    <AppText variant="figure" maxFontSizeMultiplier={1.5}>
+                        {easyShare}
+                        <AppText variant="heading"> easy</AppText>
                     </AppText>
-                )}
-                <View style={styles.legend}>
-                    <Svg width={18} height={2}>
-                        <Line
-                            x1={0}
-                            y1={1}
-                            x2={18}
-                            y2={1}
-                            stroke={colors.text}
-                            strokeWidth={1.5}
-                            strokeDasharray="4 3"
-                        />
-                    </Svg>
                     <AppText variant="caption" color="secondaryText">
-                        {VERDICT_LABELS[targetModel]} ideal
+                        Zones 1 + 2{containsTime(period, todayMs) && ", so far"}
                     </AppText>
                 </View>
+                {hasVerdict && (
+                    <VerdictChip verdict={getVerdict(zoneSec)} targetModel={targetModel} />
+                )}
             </View>
+            {hasVerdict && <EasyShareBar easyPct={getIntensityShares(zoneSec).easyPct} />}
             <Pyramid
                 zoneSec={zoneSec}
                 idealPct={IDEAL_ZONE_PCT[targetModel]}
-                onSelectZone={onSelectZone}
+                thresholdsBpm={newestRun.thresholdsBpm}
+                {...pyramidProps}
             />
-            {hasVerdict && <AppText>{formatVerdictReason(zoneSec, granularity)}</AppText>}
+            {hasVerdict && (
+                <AppText>{formatVerdictReason(zoneSec, period.granularity, targetModel)}</AppText>
+            )}
+            <PyramidFooter targetModel={targetModel} thresholdSource={newestRun.thresholdSource} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
+    card: { paddingTop: 10, paddingBottom: 0 },
     header: {
         flexDirection: "row",
         flexWrap: "wrap",
-        alignItems: "center",
+        alignItems: "flex-start",
         justifyContent: "space-between",
-        gap: 8,
+        columnGap: 4,
     },
-    legend: { flexDirection: "row", alignItems: "center", gap: 5 },
 });

@@ -12,7 +12,7 @@ test("unreadable storage shows an error until Retry succeeds", async () => {
 
     restoreReads();
     await pressButton("Retry");
-    expect(screen.getByText("1 run · 30 min so far")).toBeVisible();
+    expect(screen.getByText(/^1 run · 30 min · /)).toBeVisible();
 });
 
 test("a newer storage format asks for an update", async () => {

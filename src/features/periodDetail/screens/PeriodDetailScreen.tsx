@@ -1,28 +1,24 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
+import { EmptyState } from "@/src/features/components/EmptyState";
 import { RunRow } from "@/src/features/components/runs/RunRow";
-import { StatusBadge } from "@/src/features/components/runs/StatusBadge";
+import { StatusChip } from "@/src/features/components/runs/StatusChip";
 import { useContentStyle } from "@/src/features/components/screen/useContentStyle";
 import { UnsavedChangesBanner } from "@/src/features/components/status/UnsavedChangesBanner";
 import { PeriodOverviewSection } from "@/src/features/periodDetail/sections/PeriodOverviewSection";
 import { usePeriodContext } from "@/src/hooks/usePeriodContext";
-import { SPACING } from "@/src/theme/tokens";
 import type { RootStackParams } from "@/src/types/navigation.types";
 import type { RunEntry } from "@/src/types/runs.types";
 import { GRANULARITY_LABELS } from "@/src/utils/format/labels";
-import { getEntryStatus } from "@/src/utils/runs/dayStatus";
 import { listEntries } from "@/src/utils/runs/runQueries";
 
 function renderEntry({ item: entry }: { item: RunEntry }): ReactElement {
     return (
-        <View style={styles.item}>
-            <RunRow run={entry.run}>
-                <StatusBadge status={getEntryStatus(entry)} />
-            </RunRow>
-        </View>
+        <RunRow run={entry.run} note={entry.notes.at(0)?.note}>
+            <StatusChip entry={entry} size="small" />
+        </RunRow>
     );
 }
 
@@ -36,22 +32,26 @@ export function PeriodDetailScreen({ route }: Props): ReactElement {
     const { period } = route.params;
     const periodContext = usePeriodContext();
     return (
-        <FlashList
-            data={listEntries(periodContext.runLog, period).reverse()}
-            keyExtractor={(entry) => entry.run.id}
-            renderItem={renderEntry}
-            contentContainerStyle={useContentStyle()}
-            ListHeaderComponent={
-                <View style={styles.header}>
-                    <UnsavedChangesBanner />
+        <>
+            <UnsavedChangesBanner />
+            <FlashList
+                data={listEntries(periodContext.runLog, period).reverse()}
+                keyExtractor={(entry) => entry.run.id}
+                renderItem={renderEntry}
+                // The correction shifts the list when it is measured again under another screen.
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={useContentStyle()}
+                ListHeaderComponent={
                     <PeriodOverviewSection periodContext={periodContext} period={period} />
-                </View>
-            }
-        />
+                }
+                ListEmptyComponent={
+                    <EmptyState
+                        icon="run"
+                        title="Nothing recorded"
+                        message="No runs with zone data in this period."
+                    />
+                }
+            />
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    header: { gap: SPACING.section },
-    item: { paddingTop: 8 },
-});

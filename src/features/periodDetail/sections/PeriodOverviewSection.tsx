@@ -2,68 +2,49 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/features/components/AppText";
-import { EmptyState } from "@/src/features/components/EmptyState";
 import { PyramidCard } from "@/src/features/components/zones/PyramidCard";
-import { useSetting } from "@/src/hooks/useStores";
-import { useDateFormatter } from "@/src/hooks/useSystem";
+import { useDateFormatter, useDistanceUnit } from "@/src/hooks/useSystem";
 import { SPACING } from "@/src/theme/tokens";
 import type { Period } from "@/src/types/time.types";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
 import { formatPeriodOmissions, formatPeriodTotals } from "@/src/utils/format/periodSummaryText";
-import { formatCount, formatMinutes, joinDetails } from "@/src/utils/format/quantities";
+import { formatZoneTime } from "@/src/utils/format/quantities";
 import type { PeriodContext } from "@/src/utils/periods/periodContext";
-import { containsTime } from "@/src/utils/periods/periods";
-import { countDaysRun, summarizePeriod } from "@/src/utils/periods/periodSummary";
+import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 
 type Props = { periodContext: PeriodContext; period: Period };
 
-export function PeriodOverviewSection({
-    periodContext: { runLog, todayMs },
-    period,
-}: Props): ReactElement {
+export function PeriodOverviewSection({ periodContext, period }: Props): ReactElement {
     const formatDate = useDateFormatter();
-    const targetModel = useSetting("targetModel");
-    const summary = summarizePeriod(runLog, period);
-    const { zoneSec, runCount } = summary;
-    const daysRun = countDaysRun(runLog, period);
-    const details = joinDetails([
-        runCount > 0 && `${formatMinutes(sumValues(zoneSec))} min in zones`,
-        daysRun > 0 && period.granularity !== "day" && `${formatCount(daysRun, "day")} run`,
+    const distanceUnit = useDistanceUnit();
+    const summary = summarizePeriod(periodContext.runLog, period);
+    // Volume shows zone time. It is given here only where it differs from the active time.
+    const zoneTime = formatZoneTime(sumValues(summary.zoneSec));
+    const details = [
+        zoneTime !== formatZoneTime(summary.durationSec) && `${zoneTime} in zones`,
         formatPeriodOmissions(summary),
-    ]);
+    ].filter(Boolean);
 
     return (
         <View style={styles.overview}>
             <View style={styles.titles}>
-                <AppText variant="title" role="heading">
+                <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
                     {formatPeriodTitle(period, formatDate)}
                 </AppText>
-                <AppText>{formatPeriodTotals(summary, containsTime(period, todayMs))}</AppText>
-                {details ? (
+                <AppText>{formatPeriodTotals(summary, distanceUnit)}</AppText>
+                {details.length > 0 && (
                     <AppText variant="caption" color="secondaryText">
-                        {details}
+                        {details.join(", ")}
                     </AppText>
-                ) : null}
+                )}
             </View>
-            {runCount > 0 ? (
-                <PyramidCard
-                    zoneSec={zoneSec}
-                    granularity={period.granularity}
-                    targetModel={targetModel}
-                />
-            ) : (
-                <EmptyState
-                    icon="run"
-                    title="No shape to show"
-                    message="No runs with zone data in this period."
-                />
-            )}
+            <PyramidCard periodContext={periodContext} period={period} rowDetail="time" />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    overview: { gap: SPACING.section, paddingBottom: 4 },
+    overview: { gap: SPACING.section, paddingBottom: SPACING.screen },
     titles: { gap: SPACING.text },
 });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRecording } from "@/tests/support/builders";
-import { rejectCalls } from "@/tests/support/device";
-import { pressButton, renderOnboardedApp } from "@/tests/support/renderApp";
+import { listWrittenKeys, rejectCalls } from "@/tests/support/device";
+import { pressButton, renderOnboardedApp, restartApp } from "@/tests/support/renderApp";
 import { changeAppState } from "@/tests/support/systemEvents";
 import {
     navigateBack,
@@ -33,6 +33,9 @@ beforeEach(async () => {
 });
 
 test.each([
+    "under 120 bpm",
+    "180 bpm and up",
+    "6:15",
     "Zones recorded with this run",
     "Heart rate covers 62% of this run",
     "Recorded 2 times, counted once",
@@ -53,13 +56,47 @@ test("a note whose write failed is written by Save again", async () => {
     const restoreWrites = rejectCalls(device.keyValueStore.multiSet);
     await typeText("Note", "Windy");
     restoreWrites();
-    await pressButton("Save again");
+    await pressButton(/tap to save again/);
     expect(readStoredNote()).toBe("Windy");
+});
+
+test("a deleted note is saved before the field loses focus", async () => {
+    await typeText("Note", "Windy");
+    await pressButton("Delete note");
+    expect(readStoredNote()).toBe("");
 });
 
 test("an exclusion writes one annotation and nothing else", async () => {
     device.keyValueStore.multiSet.mockClear();
     await toggleSwitch("Exclude from analysis");
-    const writtenKeys = device.keyValueStore.multiSet.mock.calls.flat(2).map(([key]) => key);
-    expect(writtenKeys).toEqual([ANNOTATION_KEY]);
+    expect(listWrittenKeys(device)).toEqual([ANNOTATION_KEY]);
+});
+
+test("the header shows an excluded run as excluded", async () => {
+    await toggleSwitch("Exclude from analysis");
+    expect(screen.getByText("Excluded")).toBeVisible();
+});
+
+test("the screen follows a better duplicate that arrives while it is open", async () => {
+    device.healthData.recordings.push(
+        buildRecording("2027-01-12T08:00", { id: "long", zoneMinutes: [61, 0, 0, 0, 0] }),
+    );
+    await changeAppState("active");
+    expect(screen.getByLabelText("Duration, 1:01:00")).toBeVisible();
+});
+
+test("the note of a duplicate has its own field", async () => {
+    await typeText("Note", "Windy");
+    const annotation = {
+        ...JSON.parse(device.storedValues.get(ANNOTATION_KEY)),
+        runId: "copy",
+        note: "Hills",
+    };
+    device.storedValues.set("mostly-easy:annotation:copy", JSON.stringify(annotation));
+    await restartApp(device);
+    await openRunDetail("Tue 12 Jan");
+    expect(screen.getAllByLabelText(/^Note \d$/).map((field) => field.props.value)).toEqual([
+        "Windy",
+        "Hills",
+    ]);
 });

@@ -1,19 +1,21 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { Banner } from "@/src/features/components/Banner";
 import { Button } from "@/src/features/components/Button";
 import { Card } from "@/src/features/components/Card";
 import { EmptyState } from "@/src/features/components/EmptyState";
 import { StackScreen } from "@/src/features/components/screen/StackScreen";
-import { UnsavedChangesBanner } from "@/src/features/components/status/UnsavedChangesBanner";
 import { SwitchRow } from "@/src/features/components/SwitchRow";
 import { NoteSection } from "@/src/features/runDetail/sections/NoteSection";
 import { NoZoneDataSection } from "@/src/features/runDetail/sections/NoZoneDataSection";
 import { RunSummarySection } from "@/src/features/runDetail/sections/RunSummarySection";
 import { RunZonesSection } from "@/src/features/runDetail/sections/RunZonesSection";
+import { TraceSection } from "@/src/features/runDetail/sections/TraceSection";
 import { useRunLog } from "@/src/hooks/useRunLog";
 import { useAnnotationsStore } from "@/src/hooks/useStores";
 import type { RootStackParams } from "@/src/types/navigation.types";
+import { hasEnoughHeartRate } from "@/src/utils/heartRate/heartRateTime";
 
 type Props = NativeStackScreenProps<RootStackParams, "RunDetail">;
 
@@ -45,7 +47,17 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
     return (
         <StackScreen>
             <RunSummarySection entry={entry} />
-            {run.hasZoneData ? <RunZonesSection run={run} /> : <NoZoneDataSection run={run} />}
+            {run.readStatus === "failed" && (
+                <Banner
+                    icon="sync-alert"
+                    tone="warning"
+                    title="Couldn’t read this run"
+                    message="Each sync tries again. If it keeps failing, exclude it below."
+                />
+            )}
+            {hasEnoughHeartRate(run.heartRate) && <TraceSection run={run} />}
+            {run.hasZoneData && <RunZonesSection run={run} />}
+            {!run.hasZoneData && run.readStatus !== "failed" && <NoZoneDataSection run={run} />}
             <Card>
                 <SwitchRow
                     label="Exclude from analysis"
@@ -54,7 +66,6 @@ export function RunDetailScreen({ route, navigation }: Props): ReactElement {
                     onChange={(excluded) => setExcluded(run, excluded)}
                 />
             </Card>
-            <UnsavedChangesBanner />
             {notes.map((annotation, index) => (
                 <NoteSection
                     key={annotation.runId}

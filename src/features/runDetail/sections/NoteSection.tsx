@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { AppState, StyleSheet } from "react-native";
 
-import { AppText } from "@/src/features/components/AppText";
 import { Button } from "@/src/features/components/Button";
 import { Card } from "@/src/features/components/Card";
 import { TextField } from "@/src/features/components/TextField";
@@ -35,19 +34,7 @@ export function NoteSection({ title, savedNote, onSave }: Props): ReactElement {
     }, []);
 
     return (
-        <Card>
-            <View style={styles.header}>
-                <AppText variant="heading" role="heading">
-                    {title}
-                </AppText>
-                <AppText
-                    variant="caption"
-                    color="secondaryText"
-                    aria-label={`${draft.length} of ${MAX_NOTE_LENGTH} characters`}
-                >
-                    {draft.length} / {MAX_NOTE_LENGTH}
-                </AppText>
-            </View>
+        <Card title={title} detail={`${draft.length} of ${MAX_NOTE_LENGTH}`}>
             <TextField
                 aria-label={title}
                 placeholder="How did it feel?"
@@ -66,7 +53,6 @@ export function NoteSection({ title, savedNote, onSave }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
     // A growing field would extend under the keyboard, so long text scrolls inside it.
     input: { height: 120, textAlignVertical: "top" },
 });

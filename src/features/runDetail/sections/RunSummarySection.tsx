@@ -3,40 +3,40 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
-import { StatusBadge } from "@/src/features/components/runs/StatusBadge";
+import { StatusChip } from "@/src/features/components/runs/StatusChip";
 import { useDateFormatter, useDistanceUnit } from "@/src/hooks/useSystem";
-import { SPACING } from "@/src/theme/tokens";
 import type { RunEntry } from "@/src/types/runs.types";
-import { formatDistance, formatDuration } from "@/src/utils/format/quantities";
+import { formatDistance, formatExactDuration, formatPace } from "@/src/utils/format/quantities";
 
-export function RunSummarySection({
-    entry: { run, duplicateIds },
-}: {
-    entry: RunEntry;
-}): ReactElement {
+export function RunSummarySection({ entry }: { entry: RunEntry }): ReactElement {
     const formatDate = useDateFormatter();
-    const distanceUnit = useDistanceUnit();
+    const unit = useDistanceUnit();
+    const { localStartMs, durationSec, distanceM, avgHr } = entry.run;
     const measurements = [
-        { label: "Duration", value: formatDuration(run.durationSec) },
+        { label: "Duration", value: formatExactDuration(durationSec) },
         {
             label: "Distance",
-            value: run.distanceM === null ? null : formatDistance(run.distanceM, distanceUnit),
+            value: distanceM === null ? null : formatDistance(distanceM, unit, 2),
         },
-        { label: "Avg heart rate", value: run.avgHr === null ? null : `${run.avgHr} bpm` },
+        {
+            label: `Pace /${unit}`,
+            value: distanceM === null ? null : formatPace(durationSec, distanceM, unit),
+        },
+        { label: "Avg bpm", value: avgHr },
     ];
 
     return (
         <>
-            <View>
-                <AppText variant="title" role="heading">
-                    {formatDate(run.localStartMs, "fullDate")}
-                </AppText>
-                <View style={styles.row}>
-                    <AppText color="secondaryText">
-                        Started at {formatDate(run.localStartMs, "time")}
+            <View style={styles.row}>
+                <View style={styles.titles}>
+                    <AppText variant="title" role="heading">
+                        {formatDate(localStartMs, "fullDate")}
                     </AppText>
-                    {run.hasZoneData && <StatusBadge status={run.character} />}
+                    <AppText color="secondaryText">
+                        Started at {formatDate(localStartMs, "time")}
+                    </AppText>
                 </View>
+                <StatusChip entry={entry} size="large" />
             </View>
             <Card>
                 <View style={styles.row}>
@@ -45,7 +45,6 @@ export function RunSummarySection({
                             key={label}
                             accessible
                             aria-label={`${label}, ${value ?? "not recorded"}`}
-                            style={styles.measurement}
                         >
                             <AppText variant="caption" color="secondaryText">
                                 {label}
@@ -54,9 +53,9 @@ export function RunSummarySection({
                         </View>
                     ))}
                 </View>
-                {duplicateIds.length > 0 && (
+                {entry.duplicateIds.length > 0 && (
                     <AppText variant="caption" color="secondaryText">
-                        Recorded {duplicateIds.length + 1} times, counted once
+                        Recorded {entry.duplicateIds.length + 1} times, counted once
                     </AppText>
                 )}
             </Card>
@@ -72,5 +71,5 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: 8,
     },
-    measurement: { gap: SPACING.text },
+    titles: { maxWidth: "100%" },
 });

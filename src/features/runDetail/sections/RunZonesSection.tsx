@@ -7,10 +7,16 @@ import { ProgressBar } from "@/src/features/components/ProgressBar";
 import { ZONE_COLORS } from "@/src/theme/colors";
 import type { ZonedRun } from "@/src/types/runs.types";
 import { formatZoneName } from "@/src/utils/format/labels";
-import { formatDecimalPct, formatMinutes } from "@/src/utils/format/quantities";
+import { formatDuration, formatMinutes } from "@/src/utils/format/quantities";
+import { formatZoneShare } from "@/src/utils/format/shares";
 import { formatZoneRange } from "@/src/utils/format/zoneText";
+import { isEstimated, isHistogram } from "@/src/utils/heartRate/heartRateTime";
 import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
 import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
+
+function formatInterval(intervalSec: number): string {
+    return intervalSec < 55 ? `${5 * Math.round(intervalSec / 5)} s` : formatDuration(intervalSec);
+}
 
 export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {
     const zonePct = getZonePct(run.zoneSec);
@@ -33,7 +39,7 @@ export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {
                                 align="right"
                                 style={styles.share}
                             >
-                                {formatDecimalPct(zonePct[zoneIndex])}
+                                {formatZoneShare(zonePct, zoneIndex, 1)}
                             </AppText>
                         </View>
                     </View>
@@ -45,6 +51,12 @@ export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {
                     ? "Zones recorded with this run"
                     : "Zones from My zones in Settings"}
             </AppText>
+            {isHistogram(run.heartRate) && isEstimated(run.heartRate) && (
+                <AppText variant="captionStrong">
+                    Estimated from a reading about every{" "}
+                    {formatInterval(run.heartRate.readingIntervalSec)}
+                </AppText>
+            )}
             {hasLowCoverage(run.heartRateSec, run.durationSec) && (
                 <AppText variant="captionStrong" color="warningText">
                     Heart rate covers {getCoveragePct(run.heartRateSec, run.durationSec)}% of this

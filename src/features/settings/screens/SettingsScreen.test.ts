@@ -23,7 +23,7 @@ test("a new target model applies to Balance at once", async () => {
 test("a new week start survives a restart", async () => {
     await selectOption("Sunday");
     await restartApp(device);
-    expect(screen.getByText("10 Jan – 16 Jan 2027")).toBeVisible();
+    expect(screen.getByText("10 – 16 Jan 2027")).toBeVisible();
 });
 
 test("the time of the last sync is shown", () => {

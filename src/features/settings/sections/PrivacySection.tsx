@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Card } from "@/src/features/components/Card";
-import { ListRow } from "@/src/features/components/ListRow";
+import { CardRows, ListRow } from "@/src/features/components/ListRow";
 import { SwitchRow } from "@/src/features/components/SwitchRow";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useSetting, useUpdateSettings } from "@/src/hooks/useStores";
@@ -18,11 +18,13 @@ export function PrivacySection(): ReactElement {
                 value={diagnosticsEnabled}
                 onChange={(value) => updateSettings({ diagnosticsEnabled: value })}
             />
-            <ListRow
-                title="Privacy note"
-                subtitle="Your data stays on this phone"
-                onPress={() => navigation.navigate("Privacy")}
-            />
+            <CardRows>
+                <ListRow
+                    title="Privacy note"
+                    subtitle="Your data stays on this phone"
+                    onPress={() => navigation.navigate("Privacy")}
+                />
+            </CardRows>
         </Card>
     );
 }

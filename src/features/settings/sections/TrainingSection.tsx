@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
-import { ListRow } from "@/src/features/components/ListRow";
+import { CardRows, ListRow } from "@/src/features/components/ListRow";
 import { SegmentedControl } from "@/src/features/components/SegmentedControl";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useSetting, useUpdateSettings } from "@/src/hooks/useStores";
@@ -13,10 +13,18 @@ export function TrainingSection(): ReactElement {
     const updateSettings = useUpdateSettings();
     const targetModel = useSetting("targetModel");
     const weekStart = useSetting("weekStart");
-    const thresholds = useSetting("myZones")?.thresholdsBpm;
+    const myZones = useSetting("myZones");
 
     return (
         <Card title="Training">
+            <AppText variant="label">Week starts on</AppText>
+            <SegmentedControl
+                name="Week starts on"
+                options={["mon", "sun"]}
+                labels={{ mon: "Monday", sun: "Sunday" }}
+                value={weekStart}
+                onChange={(value) => updateSettings({ weekStart: value })}
+            />
             <AppText variant="label">Target model</AppText>
             <SegmentedControl
                 name="Target model"
@@ -28,23 +36,22 @@ export function TrainingSection(): ReactElement {
             <AppText variant="caption" color="secondaryText">
                 Ideal time in Zones 1 to 5: {IDEAL_ZONE_PCT[targetModel].join(" / ")}%
             </AppText>
-            <AppText variant="label">Week starts on</AppText>
-            <SegmentedControl
-                name="Week starts on"
-                options={["mon", "sun"]}
-                labels={{ mon: "Monday", sun: "Sunday" }}
-                value={weekStart}
-                onChange={(value) => updateSettings({ weekStart: value })}
-            />
-            <ListRow
-                title="My zones"
-                subtitle={
-                    thresholds
-                        ? `Z2 to Z5 start at ${thresholds.join(" / ")} bpm`
-                        : "Not set. For runs recorded without zones."
-                }
-                onPress={() => navigation.navigate("MyZones")}
-            />
+            <CardRows>
+                <ListRow
+                    title="What the models mean"
+                    subtitle="Zones, verdicts and why 80%"
+                    onPress={() => navigation.navigate("Guide")}
+                />
+                <ListRow
+                    title="My zones"
+                    subtitle={
+                        myZones
+                            ? `Z2 to Z5 start at ${myZones.thresholdsBpm.join(" / ")} bpm`
+                            : "Not set. Your age is enough to start."
+                    }
+                    onPress={() => navigation.navigate("MyZones")}
+                />
+            </CardRows>
         </Card>
     );
 }

@@ -20,14 +20,14 @@ test("ten years by day mount only the bars near the viewport", async () => {
 test("the period is shared with Balance", async () => {
     await pressButton("Previous week");
     await openTab("Volume");
-    expect(screen.getByLabelText(/^4 Jan – 10 Jan 2027, /)).toBeSelected();
+    expect(screen.getByLabelText(/^4 – 10 Jan 2027, /)).toBeSelected();
 });
 
 test("Balance shows the week of a day that is selected on Volume", async () => {
     await openTab("Volume");
     await selectOption("Day");
     await openTab("Balance");
-    expect(screen.getByText("11 Jan – 17 Jan 2027")).toBeVisible();
+    expect(screen.getByText("11 – 17 Jan 2027")).toBeVisible();
 });
 
 describe("after a press on Zone 3 of the pyramid", () => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/src/features/components/EmptyState";
-import { PeriodPicker } from "@/src/features/components/periods/PeriodPicker";
+import { GranularityControl } from "@/src/features/components/periods/GranularityControl";
+import { PeriodStepper } from "@/src/features/components/periods/PeriodStepper";
 import { TabScreen } from "@/src/features/components/screen/TabScreen";
 import { RunDataBoundary } from "@/src/features/components/status/RunDataBoundary";
 import { VolumeChartSection } from "@/src/features/volume/sections/VolumeChartSection";
@@ -12,18 +13,27 @@ import { isCounted } from "@/src/utils/runs/runQueries";
 
 export function VolumeScreen(): ReactElement {
     const periodContext = usePeriodContext();
-    const { anchorMs, granularity, highlightedZone, setHighlightedZone } = useSelectionStore(
-        (state) => state,
-    );
+    const { anchorMs, granularity, highlightedZone, setHighlightedZone, selectPeriod } =
+        useSelectionStore((state) => state);
     const period = getClampedPeriod(periodContext, anchorMs, granularity);
 
     return (
-        <TabScreen title="Volume">
+        <TabScreen
+            title="Volume"
+            headerControl={
+                periodContext.runLog.length > 0 && (
+                    <GranularityControl
+                        options={["day", "week", "month", "year"]}
+                        value={granularity}
+                    />
+                )
+            }
+        >
             <RunDataBoundary>
-                <PeriodPicker
+                <PeriodStepper
                     periodContext={periodContext}
                     period={period}
-                    granularities={["day", "week", "month", "year"]}
+                    onSelect={selectPeriod}
                 />
                 {periodContext.runLog.some(isCounted) ? (
                     <VolumeChartSection
