@@ -1,5 +1,6 @@
-import { type ExtractState, useStore } from "zustand";
+import type { ExtractState, StoreApi } from "zustand";
 
+import { useFocusedSubscription } from "@/src/hooks/useFocusedSubscription";
 import { useAppContext } from "@/src/providers/AppProvider";
 import type { AppStores } from "@/src/store/appStores";
 import type { Settings } from "@/src/types/settings.types";
@@ -7,6 +8,10 @@ import type { Settings } from "@/src/types/settings.types";
 type Selector<Name extends keyof AppStores, Value> = (
     state: ExtractState<AppStores[Name]>,
 ) => Value;
+
+function useStore<State, Value>(store: StoreApi<State>, selector: (state: State) => Value): Value {
+    return useFocusedSubscription(store.subscribe, () => selector(store.getState()));
+}
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
     return useStore(useAppContext().settingsStore, (state) => state.settings[key]);

@@ -21,59 +21,57 @@ import type { RootStackParams } from "@/src/types/navigation.types";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-export function RootNavigator(): ReactElement {
-    const onboardingDone = useSetting("onboardingDone");
-    const navigation = useNavigationContainerRef<RootStackParams>();
-    useDeepLinks(navigation);
+/** One route holds both, so that the end of onboarding does not close a screen above it. */
+function HomeScreen(): ReactElement {
+    return useSetting("onboardingDone") ? <TabNavigator /> : <OnboardingScreen />;
+}
+
+/** A separate component, so that its state changes do not render the navigator. */
+function LifecycleEffects(): null {
     useForegroundRefresh();
     useImportWakeLock();
+    return null;
+}
+
+export function RootNavigator(): ReactElement {
+    const navigation = useNavigationContainerRef<RootStackParams>();
+    useDeepLinks(navigation);
 
     return (
         <NavigationContainer ref={navigation} theme={useNavigationTheme()}>
+            <LifecycleEffects />
             <Stack.Navigator
                 screenOptions={{
                     headerBackButtonDisplayMode: "minimal",
                     headerTitleAlign: "center",
                 }}
             >
-                {onboardingDone ? (
-                    <>
-                        <Stack.Screen
-                            name="Tabs"
-                            component={TabNavigator}
-                            options={{ headerShown: false, title: "Mostly Easy" }}
-                        />
-                        <Stack.Screen
-                            name="PeriodDetail"
-                            component={PeriodDetailScreen}
-                            options={getPeriodDetailOptions}
-                        />
-                        <Stack.Screen
-                            name="RunDetail"
-                            component={RunDetailScreen}
-                            options={{ title: "Run" }}
-                        />
-                        <Stack.Screen
-                            name="Guide"
-                            component={GuideScreen}
-                            options={{ title: "Zones and verdicts" }}
-                        />
-                        <Stack.Screen
-                            name="MyZones"
-                            component={MyZonesScreen}
-                            options={{ title: "My zones" }}
-                        />
-                    </>
-                ) : (
-                    <Stack.Screen
-                        name="Onboarding"
-                        component={OnboardingScreen}
-                        options={{ headerShown: false }}
-                    />
-                )}
                 <Stack.Screen
-                    // Health Connect can open it during onboarding. A new key then removes it from the stack.
-                    navigationKey={String(onboardingDone)}
+                    name="Tabs"
+                    component={HomeScreen}
+                    options={{ headerShown: false, title: "Mostly Easy" }}
+                />
+                <Stack.Screen
+                    name="PeriodDetail"
+                    component={PeriodDetailScreen}
+                    options={getPeriodDetailOptions}
+                />
+                <Stack.Screen
+                    name="RunDetail"
+                    component={RunDetailScreen}
+                    options={{ title: "Run" }}
+                />
+                <Stack.Screen
+                    name="MyZones"
+                    component={MyZonesScreen}
+                    options={{ title: "My zones" }}
+                />
+                <Stack.Screen
+                    name="Guide"
+                    component={GuideScreen}
+                    options={{ title: "Zones and verdicts" }}
+                />
+                <Stack.Screen
                     name="Privacy"
                     component={PrivacyScreen}
                     options={{ title: "Privacy note" }}

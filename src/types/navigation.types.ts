@@ -11,7 +11,6 @@ export type TabParams = {
 };
 
 export type RootStackParams = {
-    Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabParams>;
     PeriodDetail: { period: Period };
     RunDetail: { runId: string };

@@ -68,7 +68,7 @@ describe("12. Wipe", () => {
     });
 
     test("the app returns to onboarding with empty storage", () => {
-        expect(screen.getByRole("heading", { name: "Mostly Easy" })).toBeVisible();
+        expect(screen.getByText("Your data stays on this phone")).toBeVisible();
         expect(device.storedValues.size).toBe(0);
     });
 

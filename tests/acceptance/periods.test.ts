@@ -36,8 +36,8 @@ describe("9. Volume granularity", () => {
         const bars = screen.getAllByLabelText(/^\w+ \d{4}, \d+ minutes/);
 
         expect(bars.map((bar) => bar.props.accessibilityLabel)).toEqual([
-            "December 2026, 75 minutes, 50 minutes in Zone 1, 10 minutes in Zone 2, 15 minutes in Zone 3",
             "January 2027, 45 minutes, 25 minutes in Zone 1, 20 minutes in Zone 4",
+            "December 2026, 75 minutes, 50 minutes in Zone 1, 10 minutes in Zone 2, 15 minutes in Zone 3",
         ]);
     });
 

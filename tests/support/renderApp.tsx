@@ -3,7 +3,8 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/src/App";
 import { createDevice } from "@/tests/support/device";
 
-const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 346, height: 60 } } };
+// The content of a card on a phone that is 390 wide.
+const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 328, height: 60 } } };
 
 /** Completes pending promises, animations and layout. Advances the clock by 1 s. */
 export async function flushUpdates() {

@@ -7,6 +7,7 @@ import type { Granularity, Period } from "@/src/types/time.types";
 
 const DATE_STYLES = {
     weekday: { weekday: "short" },
+    weekdayInitial: { weekday: "narrow" },
     day: { day: "numeric" },
     dayMonth: { day: "numeric", month: "short" },
     dayMonthYear: { day: "numeric", month: "short", year: "numeric" },

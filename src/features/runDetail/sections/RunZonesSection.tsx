@@ -7,7 +7,7 @@ import { ProgressBar } from "@/src/features/components/ProgressBar";
 import { ZONE_COLORS } from "@/src/theme/colors";
 import type { ZonedRun } from "@/src/types/runs.types";
 import { formatZoneName } from "@/src/utils/format/labels";
-import { formatDuration, formatMinutes } from "@/src/utils/format/quantities";
+import { formatDuration, formatZoneTime } from "@/src/utils/format/quantities";
 import { formatZoneShare } from "@/src/utils/format/shares";
 import { formatZoneRange } from "@/src/utils/format/zoneText";
 import { isEstimated, isHistogram } from "@/src/utils/heartRate/heartRateTime";
@@ -31,7 +31,7 @@ export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {
                         </AppText>
                         <View style={styles.values}>
                             <AppText variant="label">
-                                {formatMinutes(run.zoneSec[zoneIndex])} min
+                                {formatZoneTime(run.zoneSec[zoneIndex])}
                             </AppText>
                             <AppText
                                 variant="caption"

@@ -17,12 +17,13 @@ export function PrivacyScreen(): ReactElement {
                     running time in each zone. It never changes your health data.
                 </InfoItem>
                 <InfoItem icon="cellphone-lock" title="Where it is kept">
-                    On this phone only. There is no account and no server. Runs and notes stay out
-                    of cloud backups, so your notes won’t move to a new phone.
+                    On this phone only. There is no account and no server. Nothing goes into cloud
+                    backups, so your notes, exclusions and zones won’t move to a new phone.
                 </InfoItem>
                 <InfoItem icon="bug-outline" title="Diagnostics">
-                    Off unless you turn them on. A report says where in the app a crash happened, or
-                    how long a sync took. It has no health data, notes, dates or identifiers.
+                    Off unless you turn them on. A report says where in the app a crash or an error
+                    happened, or how long a sync took. It has no health data, notes, dates or
+                    identifiers.
                 </InfoItem>
                 <InfoItem icon="delete-outline" title="Deleting your data">
                     “Delete all app data” in Settings removes everything the app has stored. You can

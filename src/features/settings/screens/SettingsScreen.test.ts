@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildRecording } from "@/tests/support/builders";
-import { rejectCalls } from "@/tests/support/device";
+import { createDevice, rejectCalls } from "@/tests/support/device";
 import { pressButton, renderOnboardedApp, restartApp } from "@/tests/support/renderApp";
-import { openTab, selectOption } from "@/tests/support/userActions";
+import { openTab, selectOption, toggleSwitch } from "@/tests/support/userActions";
 
 let device;
 
@@ -37,6 +37,31 @@ test("a re-import reads changed heart rate", async () => {
     await pressButton("Re-import all runs");
     await openTab("Balance");
     expect(screen.getByLabelText("Verdict: Top-heavy")).toBeVisible();
+});
+
+test("a finished re-import says how many runs it read", async () => {
+    await pressButton("Re-import all runs");
+    expect(screen.getByText("Re-import finished: 1 run read.")).toBeVisible();
+});
+
+test("a failed save is shown outside the scrolling content", async () => {
+    rejectCalls(device.keyValueStore.multiSet);
+    await toggleSwitch("Share diagnostics");
+    const banner = screen.getByText("Your changes aren’t saved");
+    const scrollViews = screen.UNSAFE_getAllByType("RCTScrollView");
+    expect(scrollViews.flatMap((view) => view.findAllByType("Text")).includes(banner)).toBe(false);
+});
+
+test("without runs, the no-access text does not say that runs are kept", async () => {
+    await restartApp(createDevice({ status: "denied" }));
+    await pressButton("Connect health data");
+    await openTab("Settings");
+    expect(screen.getByText(/^Either access is off/)).toBeVisible();
+});
+
+test("the target model links to the explanation", async () => {
+    await pressButton("What the models mean");
+    expect(screen.getByText("Why 80% easy?")).toBeVisible();
 });
 
 test("a cancelled deletion changes nothing", async () => {

@@ -2,59 +2,65 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Rect, Svg } from "react-native-svg";
 
-import { AppText } from "@/src/features/components/AppText";
+import { ChartLabel } from "@/src/features/components/ChartLabel";
 import { Touchable } from "@/src/features/components/Touchable";
-import {
-    CHART_TEXT_PROPS,
-    PLOT_HEIGHT,
-    VALUE_LABEL_HEIGHT,
-} from "@/src/features/volume/components/chartLayout";
+import { PLOT_HEIGHT, VALUE_LABEL_HEIGHT } from "@/src/features/volume/components/chartLayout";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useDateFormatter } from "@/src/hooks/useSystem";
 import { ZONE_COLORS } from "@/src/theme/colors";
 import { RADII } from "@/src/theme/tokens";
 import { useColors } from "@/src/theme/useColors";
-import type { Granularity, Period } from "@/src/types/time.types";
-import type { ZoneIndex, ZoneValues } from "@/src/types/zones.types";
+import type { Period } from "@/src/types/time.types";
+import type { ZoneValues } from "@/src/types/zones.types";
+import { formatBarTotal, type VolumeAxis } from "@/src/utils/charts/volumeAxis";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { type DateStyle, formatPeriodTitle } from "@/src/utils/format/dates";
-import { formatMinutes } from "@/src/utils/format/quantities";
 import { formatSpokenZoneTotals } from "@/src/utils/format/zoneText";
 import { ZONE_INDEXES } from "@/src/utils/zones/zoneValues";
 
-const BAR_WIDTH = 30;
-const DIMMED_OPACITY = 0.2;
+const MAX_BAR_WIDTH = 48;
+const BAR_GAP = 5;
 
-const LABEL_STYLES: Record<Granularity, DateStyle[]> = {
-    day: ["weekday", "dayMonth"],
-    week: ["dayMonth", "year"],
-    month: ["month", "year"],
-    year: ["year"],
-};
+// A slot has no room for larger text. The bar's accessibility label and Period Detail give its values.
+const LABEL_PROPS = {
+    align: "center",
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: 1,
+} as const;
+
+function listLabelStyles({ granularity, startMs }: Period): DateStyle[] {
+    if (granularity === "day") return ["day", "weekdayInitial"];
+    if (granularity !== "week") return [granularity];
+    const isFirstOfMonth = new Date(startMs).getDate() <= 7;
+    return isFirstOfMonth ? ["day", "month"] : ["day"];
+}
 
 type Props = {
     period: Period;
     zoneSec: ZoneValues;
-    maxMinutes: number;
-    highlightedZone: ZoneIndex | null;
-    isSelected: boolean;
+    axis: VolumeAxis;
     slotWidth: number;
+    isSelected: boolean;
+    isFullyVisible: boolean;
 };
 
 export function VolumeBar({
     period,
     zoneSec,
-    maxMinutes,
-    highlightedZone,
-    isSelected,
+    axis,
     slotWidth,
+    isSelected,
+    isFullyVisible,
 }: Props): ReactElement {
     const colors = useColors();
     const navigation = useAppNavigation();
     const formatDate = useDateFormatter();
     const totalSec = sumValues(zoneSec);
+    const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth - BAR_GAP);
     // A bar that is mounted outside the viewport can exceed the axis.
-    const heightPerSec = PLOT_HEIGHT / Math.max(maxMinutes * 60, totalSec);
+    const heightPerSec = PLOT_HEIGHT / Math.max(axis.maxSec, totalSec);
+    // A number that the edge of the viewport cuts reads as another number.
+    const labelStyle = [styles.label, !isFullyVisible && styles.hidden];
 
     return (
         <Touchable
@@ -66,26 +72,23 @@ export function VolumeBar({
             <View style={styles.plot}>
                 {totalSec > 0 && (
                     <>
-                        <AppText {...CHART_TEXT_PROPS} variant="captionStrong">
-                            {formatMinutes(
-                                highlightedZone === null ? totalSec : zoneSec[highlightedZone],
-                            )}
-                        </AppText>
+                        <ChartLabel
+                            {...LABEL_PROPS}
+                            variant="captionStrong"
+                            color="text"
+                            style={labelStyle}
+                        >
+                            {formatBarTotal(totalSec, axis)}
+                        </ChartLabel>
                         <View style={styles.bar}>
-                            <Svg width={BAR_WIDTH} height={totalSec * heightPerSec}>
+                            <Svg width={barWidth} height={totalSec * heightPerSec}>
                                 {ZONE_INDEXES.map((zoneIndex) => (
                                     <Rect
                                         key={zoneIndex}
                                         y={sumValues(zoneSec.slice(zoneIndex + 1)) * heightPerSec}
-                                        width={BAR_WIDTH}
+                                        width={barWidth}
                                         height={zoneSec[zoneIndex] * heightPerSec}
                                         fill={ZONE_COLORS[zoneIndex]}
-                                        opacity={
-                                            highlightedZone === null ||
-                                            highlightedZone === zoneIndex
-                                                ? 1
-                                                : DIMMED_OPACITY
-                                        }
                                     />
                                 ))}
                             </Svg>
@@ -93,18 +96,22 @@ export function VolumeBar({
                     </>
                 )}
             </View>
-            <View style={[styles.dates, isSelected && { backgroundColor: colors.accentFill }]}>
-                {LABEL_STYLES[period.granularity].map((dateStyle) => (
-                    <AppText
+            <View
+                style={[
+                    styles.dates,
+                    { width: barWidth + BAR_GAP },
+                    isSelected && { backgroundColor: colors.accentFill },
+                ]}
+            >
+                {listLabelStyles(period).map((dateStyle) => (
+                    <ChartLabel
                         key={dateStyle}
-                        {...CHART_TEXT_PROPS}
-                        variant="caption"
+                        {...LABEL_PROPS}
                         color={isSelected ? "inverseText" : "secondaryText"}
-                        align="center"
-                        style={styles.date}
+                        style={labelStyle}
                     >
                         {formatDate(period.startMs, dateStyle)}
-                    </AppText>
+                    </ChartLabel>
                 ))}
             </View>
         </Touchable>
@@ -118,13 +125,8 @@ const styles = StyleSheet.create({
         justifyContent: "flex-end",
         gap: 2,
     },
-    bar: { borderTopLeftRadius: RADII.bar, borderTopRightRadius: RADII.bar, overflow: "hidden" },
-    dates: {
-        alignSelf: "center",
-        width: 46,
-        marginTop: 5,
-        paddingVertical: 2,
-        borderRadius: RADII.bar,
-    },
-    date: { fontSize: 11 },
+    bar: { borderTopLeftRadius: 4, borderTopRightRadius: 4, overflow: "hidden" },
+    dates: { alignSelf: "center", marginTop: 5, paddingVertical: 2, borderRadius: RADII.bar },
+    label: { fontSize: 10.5, lineHeight: 14, letterSpacing: -0.4 },
+    hidden: { opacity: 0 },
 });

@@ -13,8 +13,9 @@ import { isCounted } from "@/src/utils/runs/runQueries";
 
 export function VolumeScreen(): ReactElement {
     const periodContext = usePeriodContext();
-    const { anchorMs, granularity, highlightedZone, setHighlightedZone, selectPeriod } =
-        useSelectionStore((state) => state);
+    const anchorMs = useSelectionStore((state) => state.anchorMs);
+    const granularity = useSelectionStore((state) => state.granularity);
+    const selectPeriod = useSelectionStore((state) => state.selectPeriod);
     const period = getClampedPeriod(periodContext, anchorMs, granularity);
 
     return (
@@ -36,12 +37,7 @@ export function VolumeScreen(): ReactElement {
                     onSelect={selectPeriod}
                 />
                 {periodContext.runLog.some(isCounted) ? (
-                    <VolumeChartSection
-                        periodContext={periodContext}
-                        selectedPeriod={period}
-                        highlightedZone={highlightedZone}
-                        onClearHighlight={() => setHighlightedZone(null)}
-                    />
+                    <VolumeChartSection periodContext={periodContext} selectedPeriod={period} />
                 ) : (
                     <EmptyState
                         icon="chart-bar-stacked"
