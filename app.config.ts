@@ -17,6 +17,8 @@ const androidWidgets: WithAndroidWidgetsParams = {
         {
             ...DAYS_RUN_WIDGET,
             label: DAYS_RUN_LABEL,
+            previewImage: "./assets/days-run-preview.png",
+            resizeMode: "horizontal|vertical",
             minWidth: "120dp",
             minHeight: "120dp",
             targetCellWidth: 2,
@@ -26,6 +28,8 @@ const androidWidgets: WithAndroidWidgetsParams = {
         {
             ...WEEK_SHAPE_WIDGET,
             label: WEEK_SHAPE_LABEL,
+            previewImage: "./assets/week-shape-preview.png",
+            resizeMode: "horizontal|vertical",
             minWidth: "250dp",
             minHeight: "120dp",
             targetCellWidth: 4,
@@ -48,18 +52,39 @@ const iosWidgets = {
     ],
 };
 
+// `pod install` adds the APIs that React Native and the libraries use.
+const privacyManifests = {
+    NSPrivacyTracking: false,
+    NSPrivacyAccessedAPITypes: [
+        {
+            NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+            // The widget timeline is in the App Group's preferences.
+            NSPrivacyAccessedAPITypeReasons: ["1C8F.1"],
+        },
+    ],
+    NSPrivacyCollectedDataTypes: ["CrashData", "PerformanceData"].map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+    })),
+};
+
 const config: ExpoConfig = {
     name: "Mostly Easy",
     slug: "mostly-easy",
     scheme: "mostlyeasy",
-    version: "1.0.0",
+    version: "1.1.0",
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: "./assets/icon.png",
     ios: {
         bundleIdentifier: APPLICATION_ID,
+        // Built with Xcode 27, react-native-nitro-modules 0.35 aborts at launch below iOS 18.
+        deploymentTarget: "18.0",
         supportsTablet: false,
+        privacyManifests,
         config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -111,7 +136,9 @@ const config: ExpoConfig = {
         "./plugins/withPrivacyDeepLink",
         "./plugins/withoutDataExtraction",
         ["./plugins/withStorageLimit", { sizeMb: 128 }],
+        "./plugins/withoutRtlLayout",
         "./plugins/withoutPushEntitlement",
+        "./plugins/withWidgetPrivacyManifest",
         ["expo-widgets", iosWidgets],
         ["react-native-android-widget", androidWidgets],
     ],

@@ -1,6 +1,7 @@
 // Checks the output of `expo prebuild`.
+const { IOSConfig } = require("expo/config-plugins");
 const assert = require("node:assert/strict");
-const { readFileSync } = require("node:fs");
+const { existsSync, readFileSync } = require("node:fs");
 const { describe, test } = require("node:test");
 
 function readText(filePath) {
@@ -44,6 +45,32 @@ describe("the Android project", () => {
         ]);
     });
 
+    for (const resourceName of ["daysrun", "weekshape"]) {
+        const provider = readText(
+            `android/app/src/main/res/xml/widgetprovider_${resourceName}.xml`,
+        );
+
+        test(`lets the ${resourceName} widget resize`, () => {
+            assert.match(provider, /android:resizeMode="horizontal\|vertical"/);
+        });
+
+        test(`has a gallery preview of the ${resourceName} widget`, () => {
+            const [imageName] = listCaptures(provider, /android:previewImage="@drawable\/(\w+)"/g);
+            assert.ok(existsSync(`android/app/src/main/res/drawable/${imageName}.png`));
+        });
+    }
+
+    test("builds the widget library with the patch that randomizes its image names", () => {
+        const source = readText(
+            "node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java",
+        );
+        assert.match(source, /String fileName = .*UUID\.randomUUID\(\)/);
+    });
+
+    test("disables right-to-left layout", () => {
+        assert.match(manifest, /android:supportsRtl="false"/);
+    });
+
     test("disables cloud backup", () => {
         assert.match(manifest, /android:allowBackup="false"/);
     });
@@ -84,6 +111,45 @@ describe("the iOS project", () => {
     });
 
     for (const target of ["MostlyEasy", "ExpoWidgetsTarget"]) {
+        const project = IOSConfig.XcodeUtils.getPbxproj(process.cwd());
+        const [, { buildPhases, buildConfigurationList }] = IOSConfig.Target.findNativeTargetByName(
+            project,
+            target,
+        );
+
+        test(`builds ${target} for iOS 18`, () => {
+            const versions = IOSConfig.XcodeUtils.getBuildConfigurationsForListId(
+                project,
+                buildConfigurationList,
+            ).map(([, { buildSettings }]) =>
+                IOSConfig.XcodeUtils.unquote(buildSettings.IPHONEOS_DEPLOYMENT_TARGET),
+            );
+            assert.deepEqual(versions, ["18.0", "18.0"]);
+        });
+
+        test(`declares the App Group preferences in the privacy manifest of ${target}`, () => {
+            assert.match(
+                readText(`ios/${target}/PrivacyInfo.xcprivacy`),
+                /<string>1C8F\.1<\/string>/,
+            );
+        });
+
+        test(`bundles the privacy manifest of ${target}`, () => {
+            const { PBXResourcesBuildPhase, PBXBuildFile, PBXFileReference } =
+                project.hash.project.objects;
+            const resourcePaths = buildPhases
+                .flatMap(({ value }) => PBXResourcesBuildPhase[value]?.files ?? [])
+                .map(({ value }) =>
+                    IOSConfig.XcodeUtils.unquote(
+                        PBXFileReference[PBXBuildFile[value].fileRef].path,
+                    ),
+                );
+            assert.ok(
+                resourcePaths.includes(`${target}/PrivacyInfo.xcprivacy`),
+                `Resources: ${resourcePaths}`,
+            );
+        });
+
         test(`adds ${target} to the App Group`, () => {
             assert.match(
                 readText(`ios/${target}/${target}.entitlements`),

@@ -26,7 +26,12 @@ export function startWidgetPublisher(widgetBridge: WidgetBridge, stores: Stores)
         const settings = stores.getSettings();
         if (!settings.onboardingDone) return;
         await widgetBridge.publishSnapshot(
-            buildWidgetSnapshot(stores.getRunLog(), settings, Date.now()),
+            buildWidgetSnapshot(
+                stores.getRunLog(),
+                settings,
+                stores.syncStore.getState().record,
+                Date.now(),
+            ),
         );
     }
 

@@ -8,6 +8,10 @@ export type WidgetSnapshot = {
     weekVerdict: Verdict;
     weekEndMs: number;
     targetModel: TargetModel;
+    /** What the runner must do before the figures mean anything. Only the week depends on zones. */
+    requiredSetup: "connect" | "zones" | null;
+    /** The figures are as old as the last successful listing of workouts. */
+    listedAtMs: number | null;
     writtenAtMs: number;
 };
 

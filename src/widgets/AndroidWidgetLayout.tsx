@@ -66,7 +66,7 @@ function renderWeek(view: Extract<WidgetView, { kind: "week" }>): ReactElement {
             </FlexWidget>
             {view.rows.map((row) => (
                 <FlexWidget key={row.label} style={{ ...rowStyle, height: view.rowHeight }}>
-                    {renderText(row.label, 11, colors.secondaryText, { width: 30 })}
+                    {renderText(row.label, 11, colors.secondaryText, { width: 33 })}
                     <FlexWidget
                         style={{
                             width: row.barWidth,
@@ -75,7 +75,7 @@ function renderWeek(view: Extract<WidgetView, { kind: "week" }>): ReactElement {
                             backgroundColor: row.color,
                         }}
                     />
-                    {renderText(row.share, 11, colors.text, { width: 30, textAlign: "right" })}
+                    {renderText(row.share, 11, colors.text, { width: 33, textAlign: "right" })}
                 </FlexWidget>
             ))}
         </FlexWidget>

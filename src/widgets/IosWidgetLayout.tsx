@@ -8,6 +8,7 @@ import {
     font,
     foregroundStyle,
     frame,
+    opacity,
     padding,
     widgetURL,
 } from "@expo/ui/swift-ui/modifiers";
@@ -28,6 +29,9 @@ export function IosWidgetLayout(
 ): ReactElement {
     "widget";
 
+    // A tinted Home Screen replaces every colour with one, and keeps only opacity.
+    const isTinted = (environment.widgetRenderingMode ?? "fullColor") !== "fullColor";
+
     function styleText(
         size: number,
         weight: "medium" | "bold" | "heavy",
@@ -47,6 +51,7 @@ export function IosWidgetLayout(
                         modifiers={[
                             frame({ width: view.trackWidth, height: 8 }),
                             foregroundStyle(colors.mutedFill),
+                            opacity(isTinted ? 0.3 : 1),
                         ]}
                     />
                     <Capsule
@@ -65,16 +70,18 @@ export function IosWidgetLayout(
 
     function renderWeek(view: Extract<WidgetView, { kind: "week" }>): ReactElement {
         const { colors, verdict } = view;
-        const chipModifiers = [
-            padding({ horizontal: 10, vertical: 4 }),
-            background(verdict.fill),
-            cornerRadius(12),
-        ];
+        const chipModifiers = isTinted
+            ? []
+            : [
+                  padding({ horizontal: 10, vertical: 4 }),
+                  background(verdict.fill),
+                  cornerRadius(12),
+              ];
         const labelModifiers = styleText(11, "bold", colors.secondaryText).concat(
-            frame({ width: 36, alignment: "leading" }),
+            frame({ width: 40, alignment: "leading" }),
         );
         const shareModifiers = styleText(11, "bold", colors.text).concat(
-            frame({ width: 36, alignment: "trailing" }),
+            frame({ width: 40, alignment: "trailing" }),
         );
         return (
             <VStack spacing={0}>

@@ -29,7 +29,8 @@ async function updateWidgets(snapshot: WidgetSnapshot | null): Promise<void> {
 /** Call while the entry module loads: Android runs the task handler without mounting the app. */
 export function createAndroidWidgetBridge(storage: AppStorage): WidgetBridge {
     registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
-        const snapshot = await storage.loadWidgetSnapshot().catch(() => null);
+        // This task runs without the stores, and so without the reporter.
+        const snapshot = (await storage.loadWidgetSnapshot().catch(console.warn)) ?? null;
         renderWidget(renderLayouts(widgetInfo.widgetName as WidgetName, snapshot));
     });
 

@@ -18,9 +18,9 @@ export function createIosWidgetBridge(): WidgetBridge {
     // WidgetKit switches to the second entry by itself, so the snapshot expires without the app.
     function updateTimelines(snapshot: WidgetSnapshot | null): void {
         for (const { name, widget } of widgets) {
-            const timesMs = snapshot
-                ? [snapshot.writtenAtMs, getExpiryMs(name, snapshot)]
-                : [Date.now()];
+            const nowMs = Date.now();
+            const expiryMs = snapshot ? getExpiryMs(name, snapshot) : 0;
+            const timesMs = expiryMs > nowMs ? [nowMs, expiryMs] : [nowMs];
             widget.updateTimeline(
                 timesMs.map((timeMs) => ({
                     date: new Date(timeMs),

@@ -101,10 +101,16 @@ function buildWeekBody(
     };
 }
 
-/** Returns the first time at which the widget no longer shows `snapshot`. */
+function buildMessageBody(message: string): WidgetBody {
+    return { kind: "message", message, spokenLabel: message };
+}
+
+/** Returns the first time at which the widget no longer shows the figures of `snapshot`. */
 export function getExpiryMs(name: WidgetName, snapshot: WidgetSnapshot): number {
     const periodEndMs = name === "DaysRun" ? snapshot.monthEndMs : snapshot.weekEndMs;
-    return Math.min(periodEndMs, snapshot.writtenAtMs + MAX_SNAPSHOT_AGE_MS + 1);
+    // `listedAtMs` is later than `writtenAtMs` after the clock is set back.
+    const listedAtMs = Math.min(snapshot.listedAtMs ?? 0, snapshot.writtenAtMs);
+    return Math.min(periodEndMs, listedAtMs + MAX_SNAPSHOT_AGE_MS + 1);
 }
 
 export function getWidgetContent(
@@ -113,11 +119,16 @@ export function getWidgetContent(
     nowMs: number,
 ): WidgetContent {
     function buildBody(colors: ColorPalette): WidgetBody {
-        if (!snapshot || nowMs >= getExpiryMs(name, snapshot)) {
-            const message = "Open the app to update";
-            return { kind: "message", message, spokenLabel: message };
+        if (snapshot?.requiredSetup === "connect") {
+            return buildMessageBody("Open the app to connect health data");
         }
-        return name === "DaysRun" ? buildMonthBody(snapshot) : buildWeekBody(snapshot, colors);
+        if (!snapshot || nowMs >= getExpiryMs(name, snapshot)) {
+            return buildMessageBody("Open the app to update");
+        }
+        if (name === "DaysRun") return buildMonthBody(snapshot);
+        return snapshot.requiredSetup === "zones"
+            ? buildMessageBody("Open the app to set your zones")
+            : buildWeekBody(snapshot, colors);
     }
 
     return {

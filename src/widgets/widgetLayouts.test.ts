@@ -1,19 +1,10 @@
-import { HOUR_MS, NOW_MS, parseTime } from "@/tests/support/builders";
+import { HOUR_MS, NOW_MS } from "@/tests/support/builders";
 import { createDevice } from "@/tests/support/device";
 import { wrapWithTimers } from "@/tests/support/fakeTimers";
 import { createWidgetHost } from "@/tests/support/widgetHost";
+import { SNAPSHOT } from "@/tests/support/widgetSnapshot";
 
 const UPDATE_PROMPT = ["Open the app to update"];
-const SNAPSHOT = {
-    monthDaysRun: 7,
-    monthDays: 28,
-    monthEndMs: parseTime("2027-02-01"),
-    weekZonePct: [45, 30, 15, 6, 3],
-    weekVerdict: "pyramidal",
-    weekEndMs: parseTime("2027-01-18"),
-    targetModel: "pyramidal",
-    writtenAtMs: NOW_MS,
-};
 
 let host;
 
@@ -42,6 +33,15 @@ test("WeekShape marks a verdict that matches the target", async () => {
     expect(host.renderWidget("WeekShape").texts).toContain("✓ Pyramidal");
 });
 
+test("WeekShape does not round 20.4% down beside Middle-heavy", async () => {
+    await host.widgetBridge.publishSnapshot({
+        ...SNAPSHOT,
+        weekZonePct: [49.6, 30, 20.4, 0, 0],
+        weekVerdict: "middleHeavy",
+    });
+    expect(host.renderWidget("WeekShape").texts).toContain("20.4%");
+});
+
 describe.each([
     ["DaysRun", "monthEndMs"],
     ["WeekShape", "weekEndMs"],
@@ -56,7 +56,7 @@ describe.each([
         ["dark", "#121214"],
     ])("has a %s background", async (colorScheme, expectedColor) => {
         await host.widgetBridge.publishSnapshot(SNAPSHOT);
-        expect(host.renderWidget(widgetName, colorScheme).backgroundColor).toBe(expectedColor);
+        expect(host.renderWidget(widgetName, { colorScheme }).backgroundColor).toBe(expectedColor);
     });
 
     test("expires just after 48 hours", async () => {

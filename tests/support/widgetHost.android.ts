@@ -33,7 +33,7 @@ export function createWidgetHost(storage) {
                 });
             }
         },
-        renderWidget(name, colorScheme = "light") {
+        renderWidget(name, { colorScheme = "light" } = {}) {
             const nodes = listNodes(buildWidgetTree(layouts[name][colorScheme]));
             return {
                 texts: nodes.flatMap(({ props }) => props.text ?? []),

@@ -74,6 +74,8 @@ export const widgetSnapshotSchema: z.ZodType<WidgetSnapshot> = z.object({
     ]),
     weekEndMs: z.number(),
     targetModel: targetModelSchema,
+    requiredSetup: z.enum(["connect", "zones"]).nullable(),
+    listedAtMs: z.number().nullable(),
     writtenAtMs: z.number(),
 });
 
