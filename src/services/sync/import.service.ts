@@ -28,7 +28,9 @@ async function saveChangedRuns(context: SyncContext, reads: WorkoutRead[]): Prom
     const { cachedRuns, record, startedAtMs } = context;
     const readInfo = { readAtMs: startedAtMs, importGeneration: record.importGeneration };
     const runs = reads
-        .map((read) => buildStoredRun(read, cachedRuns.get(read.workout.id), readInfo))
+        .map((read) =>
+            buildStoredRun(read, { ...readInfo, cachedRun: cachedRuns.get(read.workout.id) }),
+        )
         .filter((run) => !isEqual(run, cachedRuns.get(run.id)));
     if (runs.length > 0) await context.saveRuns(runs);
 }

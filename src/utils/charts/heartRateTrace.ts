@@ -1,7 +1,7 @@
 import type { HeartRateSample, WorkoutTiming } from "@/src/types/health.types";
 import type { ZoneThresholds } from "@/src/types/zones.types";
 import { getOrCreateList } from "@/src/utils/collections/arrays";
-import { splitByActiveInterval } from "@/src/utils/heartRate/writerSelection";
+import { splitByActiveInterval } from "@/src/utils/heartRate/activeIntervals";
 import { getLengthMs } from "@/src/utils/periods/intervals";
 
 // Each bucket keeps at most two points.
@@ -28,9 +28,9 @@ function fillBuckets(workout: WorkoutTiming, samples: readonly HeartRateSample[]
     let bucketIndex = -1;
     let segmentIndex = 0;
 
-    for (const activeSamples of splitByActiveInterval(workout, samples)) {
+    for (const interval of splitByActiveInterval(workout, samples)) {
         let previousMs = -Infinity;
-        for (const { timestampMs, bpm, isCopy } of activeSamples) {
+        for (const { timestampMs, bpm, isCopy } of interval.samples) {
             if (timestampMs - previousMs > MAX_CONNECTED_GAP_MS) segmentIndex++;
             previousMs = timestampMs;
             if (isCopy) continue;

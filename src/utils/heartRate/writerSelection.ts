@@ -1,28 +1,20 @@
 import type { HeartRateSample, WorkoutHeartRate, WorkoutTiming } from "@/src/types/health.types";
-import { findPartitionIndex, getMedian, sumValues } from "@/src/utils/collections/arrays";
+import { getMedian, sumValues } from "@/src/utils/collections/arrays";
+import { splitByActiveInterval } from "@/src/utils/heartRate/activeIntervals";
 import { getHeartRateSec, NO_HEART_RATE } from "@/src/utils/heartRate/heartRateTime";
 import { fillGaps, selectGapsToFill } from "@/src/utils/heartRate/sparseReadings";
-import { buildHeartRateHistogram, listActiveIntervals } from "@/src/utils/zones/heartRateHistogram";
+import { buildHeartRateHistogram } from "@/src/utils/zones/heartRateHistogram";
 import { normalizeHeartRateSamples } from "@/src/utils/zones/heartRateSamples";
 
 /** Raw samples, keyed by the identifier of the app that wrote them. */
 export type SamplesByWriter = Map<string, HeartRateSample[]>;
 
-/** Returns one list for each part of the workout between its pauses. */
-export function splitByActiveInterval(
-    workout: WorkoutTiming,
-    sortedSamples: readonly HeartRateSample[],
-): HeartRateSample[][] {
-    return listActiveIntervals(workout).map(({ startMs, endMs }) =>
-        sortedSamples.slice(
-            findPartitionIndex(sortedSamples, (sample) => sample.timestampMs < startMs),
-            findPartitionIndex(sortedSamples, (sample) => sample.timestampMs < endMs),
-        ),
-    );
-}
-
 function measureWriter(workout: WorkoutTiming, rawSamples: HeartRateSample[]): WorkoutHeartRate {
-    const readings = splitByActiveInterval(workout, normalizeHeartRateSamples(rawSamples)).flat();
+    const activeParts = splitByActiveInterval(workout, normalizeHeartRateSamples(rawSamples));
+    // `concat` copies whole arrays, which is much faster than `flat`.
+    const readings = new Array<HeartRateSample>().concat(
+        ...activeParts.map((part) => part.samples),
+    );
     const measuredHistogram = buildHeartRateHistogram(workout, readings);
     const measuredSec = sumValues(measuredHistogram.durationsSec);
     const gaps = selectGapsToFill(readings, workout.endMs, measuredSec);

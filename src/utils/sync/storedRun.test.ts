@@ -20,7 +20,7 @@ function storeRead({ workout = {}, cachedRun, ...overrides }) {
         error: null,
         ...overrides,
     };
-    return buildStoredRun(read, cachedRun, { readAtMs: NOW_MS, importGeneration: 1 });
+    return buildStoredRun(read, { cachedRun, readAtMs: NOW_MS, importGeneration: 1 });
 }
 
 test("the recorded average heart rate is kept", () => {

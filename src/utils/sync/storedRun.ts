@@ -58,10 +58,11 @@ function isDegradedRead({ workout, heartRate }: WorkoutRead, run: StoredRun): bo
     );
 }
 
+type ReadContext = { cachedRun?: StoredRun; readAtMs: number; importGeneration: number };
+
 export function buildStoredRun(
     read: WorkoutRead,
-    cachedRun: StoredRun | undefined,
-    { readAtMs, importGeneration }: { readAtMs: number; importGeneration: number },
+    { cachedRun, readAtMs, importGeneration }: ReadContext,
 ): StoredRun {
     if (cachedRun && read.error && isEmptyRead(read)) return { ...cachedRun, readStatus: "failed" };
 

@@ -1,17 +1,10 @@
 import type { HeartRateSample, WorkoutTiming } from "@/src/types/health.types";
-import type { TimeInterval } from "@/src/types/time.types";
 import type { HeartRateHistogram } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
+import { splitByActiveInterval } from "@/src/utils/heartRate/activeIntervals";
 import { MAX_VALID_BPM } from "@/src/utils/zones/heartRateSamples";
 
 export const MAX_SAMPLE_WEIGHT_MS = 10_000;
-
-/** Returns the parts of the workout between its pauses, in ascending order. */
-export function listActiveIntervals({ startMs, endMs, pauses }: WorkoutTiming): TimeInterval[] {
-    const startsMs = [startMs, ...pauses.map((pause) => pause.endMs)];
-    const endsMs = [...pauses.map((pause) => pause.startMs), endMs];
-    return startsMs.map((_, index) => ({ startMs: startsMs[index], endMs: endsMs[index] }));
-}
 
 /**
  * Converts the milliseconds at each bpm from `firstBpm` to whole seconds, without empty ends.
@@ -48,16 +41,13 @@ export function buildHeartRateHistogram(
     const maxWeightMs = MAX_SAMPLE_WEIGHT_MS;
 
     // In reverse order, the end of each weight is already known when its sample is visited.
-    let index = normalizedSamples.length - 1;
-    for (const { startMs, endMs } of listActiveIntervals(workout).reverse()) {
+    for (const { endMs, samples } of splitByActiveInterval(workout, normalizedSamples)) {
         let weightEndMs = endMs;
-        for (; index >= 0; index--) {
-            const { timestampMs, bpm } = normalizedSamples[index];
-            if (timestampMs < startMs) break;
-            if (timestampMs >= endMs) continue;
-
+        for (let index = samples.length - 1; index >= 0; index--) {
+            const { timestampMs, bpm } = samples[index];
             const gapMs = weightEndMs - timestampMs;
-            durationMsByBpm[bpm] += gapMs < maxWeightMs ? gapMs : maxWeightMs;
+            // `| 0` keeps the sums small integers, which need no allocation.
+            durationMsByBpm[bpm] += gapMs < maxWeightMs ? gapMs | 0 : maxWeightMs;
             weightEndMs = timestampMs;
         }
     }

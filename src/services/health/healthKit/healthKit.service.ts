@@ -132,17 +132,10 @@ export function createHealthKitSource(client: HealthKitClient): HealthSource {
                     filter: { date: { startDate: new Date(startMs), endDate: new Date(endMs) } },
                 }),
             );
-            // The library returns a series as one value, recognizable only by its non-zero length.
-            const mayHaveSeries = samples.some(
-                (sample) => sample.endDate.getTime() > sample.startDate.getTime(),
+            const samplesByWriter = await mapHealthKitHeartRate(samples, workout, () =>
+                callClient(() => client.querySeriesEntries(startMs, endMs)),
             );
-            const seriesEntries = mayHaveSeries
-                ? await callClient(() => client.querySeriesEntries(startMs, endMs))
-                : {};
-            return selectWriterHeartRate(
-                workout,
-                mapHealthKitHeartRate(samples, seriesEntries, workout),
-            );
+            return selectWriterHeartRate(workout, samplesByWriter);
         },
         getDistanceM: async (workout) => workout.distanceM,
     };
