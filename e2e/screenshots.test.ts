@@ -1,21 +1,37 @@
 // Writes the README's screenshots.
 import { expect, test } from "@playwright/test";
 
-import { completeOnboarding, openTab } from "@/e2e/userActions";
+import { completeOnboarding, openNewestRun, openTab } from "@/e2e/userActions";
+
+async function openZoneEstimate(page) {
+    await page.getByText("Change", { exact: true }).click();
+    await page.getByLabel(/^Age/).fill("35");
+    await page.getByText("Resting heart rate").click();
+}
 
 const SCREENSHOTS = [
-    { tabName: "Balance", colorScheme: "light", expectedText: "Low intensity" },
-    { tabName: "Balance", colorScheme: "dark", expectedText: "Low intensity" },
-    { tabName: "Volume", colorScheme: "light", expectedText: "Minutes per week" },
-    { tabName: "Calendar", colorScheme: "dark", expectedText: "January 2027" },
+    { name: "balance", colorScheme: "light", expectedText: "On target so far" },
+    { name: "run", colorScheme: "dark", openScreen: openNewestRun, expectedText: "Peak" },
+    {
+        name: "my-zones",
+        colorScheme: "light",
+        openScreen: openZoneEstimate,
+        expectedText: "With these zones",
+    },
+    {
+        name: "volume",
+        colorScheme: "dark",
+        openScreen: (page) => openTab(page, "Volume"),
+        expectedText: "Minutes per week",
+    },
 ];
 
-for (const { tabName, colorScheme, expectedText } of SCREENSHOTS) {
-    test(`${tabName}, ${colorScheme}`, async ({ page }) => {
+for (const { name, colorScheme, openScreen, expectedText } of SCREENSHOTS) {
+    test(name, async ({ page }) => {
         await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
         await completeOnboarding(page);
-        await openTab(page, tabName);
+        await openScreen?.(page);
         await expect(page.getByText(expectedText).first()).toBeVisible();
-        await page.screenshot({ path: `docs/images/${tabName.toLowerCase()}-${colorScheme}.png` });
+        await page.screenshot({ path: `docs/images/${name}.png` });
     });
 }

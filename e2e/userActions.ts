@@ -13,6 +13,14 @@ export async function completeOnboarding(page) {
     await openTab(page, "Balance");
 }
 
+export async function openNewestRun(page) {
+    await page.getByRole("button", { name: /runs? · .*›/ }).click();
+    await page
+        .getByRole("button", { name: /^\w{3}\s\d+\sJan.*km/ })
+        .first()
+        .click();
+}
+
 export function openTab(page, name) {
     return page.getByRole("tab", { name }).click();
 }

@@ -43,6 +43,14 @@ export async function pullToRefresh() {
     await flushUpdates();
 }
 
+/** Follows React Native's responder negotiation: a view gets the release only if it claims the move. */
+export function swipeElement({ props }, { x, y = 0 }) {
+    const endEvent = { nativeEvent: { pageX: 200 + x, pageY: 300 + y } };
+    props.onStartShouldSetResponderCapture?.({ nativeEvent: { pageX: 200, pageY: 300 } });
+    if (props.onMoveShouldSetResponderCapture?.(endEvent))
+        act(() => props.onResponderRelease(endEvent));
+}
+
 /** Types `text` key by key, then blurs the field. */
 export async function typeText(label, text) {
     await userEvent.type(screen.getByLabelText(label), text);

@@ -62,9 +62,10 @@ const styles = StyleSheet.create({
     },
     segment: {
         flexGrow: 1,
+        minWidth: MIN_TOUCH_SIZE,
         minHeight: MIN_TOUCH_SIZE,
         justifyContent: "center",
-        paddingHorizontal: 7,
+        paddingHorizontal: 4,
         borderRadius: RADII.control,
     },
 });

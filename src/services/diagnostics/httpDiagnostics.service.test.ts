@@ -42,14 +42,13 @@ test("a request without a response is aborted after the timeout", async () => {
 });
 
 test.each([
-    [
-        "responds with 500",
-        () => server.on("request", (_, response) => response.writeHead(500).end()),
-    ],
-    ["is closed", () => server.close()],
-])("an event is dropped without a retry when the server %s", async (_, configureServer) => {
-    configureServer();
+    ["a response of 500", () => fetchSpy.mockResolvedValue(new Response(null, { status: 500 }))],
+    ["a network error", () => fetchSpy.mockRejectedValue(new TypeError("Network request failed"))],
+])("after %s, no retry is made or scheduled", async (_, injectFault) => {
+    jest.useFakeTimers();
+    injectFault();
     createHttpDiagnostics(url).send(EVENT);
-    await Promise.allSettled([fetchSpy.mock.results[0].value]);
+    await jest.advanceTimersByTimeAsync(1);
     expect(fetchSpy).toHaveBeenCalledTimes(1);
+    expect(jest.getTimerCount()).toBe(0);
 });

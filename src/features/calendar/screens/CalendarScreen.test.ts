@@ -1,14 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildRecording } from "@/tests/support/builders";
 import { pressElement, renderOnboardedApp } from "@/tests/support/renderApp";
-import { openTab } from "@/tests/support/userActions";
-
-function swipeGrid(distance) {
-    const { props } = screen.getByTestId("month-grid");
-    props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 200, pageY: 0 } });
-    act(() => props.onResponderRelease({ nativeEvent: { pageX: 200 + distance, pageY: 0 } }));
-}
+import { openTab, swipeElement } from "@/tests/support/userActions";
 
 beforeEach(async () => {
     await renderOnboardedApp([
@@ -25,8 +19,19 @@ test.each([
     ["a swipe past the current month", [-100], "January 2027"],
     ["a swipe past the oldest run", [100, 100], "December 2026"],
 ])("%s of %j points shows %s", (_, distances, expectedTitle) => {
-    distances.forEach(swipeGrid);
+    for (const x of distances) swipeElement(screen.getByTestId("month-grid"), { x });
     expect(screen.getByText(expectedTitle)).toBeVisible();
+});
+
+test("a mostly vertical drag keeps the month", () => {
+    swipeElement(screen.getByTestId("month-grid"), { x: 100, y: 150 });
+    expect(screen.getByText("January 2027")).toBeVisible();
+});
+
+test("one control returns to the current month", async () => {
+    await pressElement(screen.getByLabelText("Previous month"));
+    await pressElement(screen.getByLabelText("Current month"));
+    expect(screen.getByText("January 2027")).toBeVisible();
 });
 
 test("a press on a day lists its runs", async () => {

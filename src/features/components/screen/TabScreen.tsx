@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     content: { gap: SPACING.section, padding: SPACING.screen, paddingTop: 8 },
     header: { flexDirection: "row", flexWrap: "wrap" },
     title: { flexDirection: "row", alignItems: "center", minHeight: 50 },
-    spinner: { width: 32 },
+    spinner: { width: 28 },
     headerControl: { flexGrow: 1, maxWidth: "100%" },
 });

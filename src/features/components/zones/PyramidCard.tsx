@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/features/components/AppText";
 import { Card } from "@/src/features/components/Card";
@@ -19,6 +19,9 @@ import { EASY_TARGET_PCT, IDEAL_ZONE_PCT } from "@/src/utils/zones/idealShapes";
 import { getVerdict } from "@/src/utils/zones/verdict";
 import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 
+// On a narrower display, the large figure would push the verdict to a line of its own.
+const MIN_LARGE_FIGURE_WIDTH = 360;
+
 type Props = { periodContext: PeriodContext; period: Period } & Pick<
     ComponentProps<typeof Pyramid>,
     "rowDetail" | "onSelectZone"
@@ -30,6 +33,7 @@ export function PyramidCard({
     period,
     ...pyramidProps
 }: Props): ReactElement | null {
+    const isCompact = useWindowDimensions().width < MIN_LARGE_FIGURE_WIDTH;
     const targetModel = useSetting("targetModel");
     const newestRun = listEntries(runLog, period).findLast(isCounted)?.run;
     if (!newestRun) return null;
@@ -46,9 +50,9 @@ export function PyramidCard({
                     accessible
                     aria-label={`${easyShare} easy${hasVerdict ? `, target ${EASY_TARGET_PCT}%` : ""}`}
                 >
-                    <AppText variant="figure" maxFontSizeMultiplier={1.5}>
+                    <AppText variant={isCompact ? "title" : "figure"} maxFontSizeMultiplier={1.5}>
                         {easyShare}
-                        <AppText variant="heading"> easy</AppText>
+                        <AppText variant={isCompact ? "label" : "heading"}> easy</AppText>
                     </AppText>
                     <AppText variant="caption" color="secondaryText">
                         Zones 1 + 2{containsTime(period, todayMs) && ", so far"}

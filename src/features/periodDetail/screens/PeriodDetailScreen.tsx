@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { FlatList } from "react-native";
 
 import { EmptyState } from "@/src/features/components/EmptyState";
 import { RunRow } from "@/src/features/components/runs/RunRow";
@@ -34,12 +34,10 @@ export function PeriodDetailScreen({ route }: Props): ReactElement {
     return (
         <>
             <UnsavedChangesBanner />
-            <FlashList
+            <FlatList
                 data={listEntries(periodContext.runLog, period).reverse()}
                 keyExtractor={(entry) => entry.run.id}
                 renderItem={renderEntry}
-                // The correction shifts the list when it is measured again under another screen.
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={useContentStyle()}
                 ListHeaderComponent={
                     <PeriodOverviewSection periodContext={periodContext} period={period} />

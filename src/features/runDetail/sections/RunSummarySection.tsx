@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         alignItems: "center",
         justifyContent: "space-between",
-        gap: 8,
+        gap: 6,
     },
     titles: { maxWidth: "100%" },
 });

@@ -4,7 +4,7 @@ import { Rect, Svg } from "react-native-svg";
 
 import { ChartLabel } from "@/src/features/components/ChartLabel";
 import { Touchable } from "@/src/features/components/Touchable";
-import { PLOT_HEIGHT, VALUE_LABEL_HEIGHT } from "@/src/features/volume/components/chartLayout";
+import { useChartHeights, VALUE_LABEL_HEIGHT } from "@/src/features/volume/components/chartLayout";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useDateFormatter } from "@/src/hooks/useSystem";
 import { ZONE_COLORS } from "@/src/theme/colors";
@@ -53,12 +53,13 @@ export function VolumeBar({
     isFullyVisible,
 }: Props): ReactElement {
     const colors = useColors();
+    const { plotHeight } = useChartHeights();
     const navigation = useAppNavigation();
     const formatDate = useDateFormatter();
     const totalSec = sumValues(zoneSec);
     const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth - BAR_GAP);
     // A bar that is mounted outside the viewport can exceed the axis.
-    const heightPerSec = PLOT_HEIGHT / Math.max(axis.maxSec, totalSec);
+    const heightPerSec = plotHeight / Math.max(axis.maxSec, totalSec);
     // A number that the edge of the viewport cuts reads as another number.
     const labelStyle = [styles.label, !isFullyVisible && styles.hidden];
 
@@ -69,7 +70,7 @@ export function VolumeBar({
             onPress={() => navigation.navigate("PeriodDetail", { period })}
             style={{ width: slotWidth }}
         >
-            <View style={styles.plot}>
+            <View style={[styles.plot, { height: VALUE_LABEL_HEIGHT + plotHeight }]}>
                 {totalSec > 0 && (
                     <>
                         <ChartLabel
@@ -120,7 +121,6 @@ export function VolumeBar({
 
 const styles = StyleSheet.create({
     plot: {
-        height: VALUE_LABEL_HEIGHT + PLOT_HEIGHT,
         alignItems: "center",
         justifyContent: "flex-end",
         gap: 2,

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/src/features/components/AppText";
 import {
     AXIS_WIDTH,
-    CHART_HEIGHT,
     MIN_SLOT_WIDTH,
+    useChartHeights,
 } from "@/src/features/volume/components/chartLayout";
 import { VolumeBar } from "@/src/features/volume/components/VolumeBar";
 import { VolumeGrid } from "@/src/features/volume/components/VolumeGrid";
@@ -44,6 +44,7 @@ export function VolumeChart({
     width,
 }: Props): ReactElement {
     const formatDate = useDateFormatter();
+    const { chartHeight } = useChartHeights();
     const listRef = useRef<FlatList<Period>>(null);
     const slotCount = Math.min(Math.floor((width - AXIS_WIDTH) / MIN_SLOT_WIDTH), periods.length);
     const slotWidth = Math.floor((width - AXIS_WIDTH) / slotCount);
@@ -83,9 +84,8 @@ export function VolumeChart({
                     formatDate,
                 )}
             </AppText>
-            <View style={styles.chart}>
+            <View style={[styles.chart, { height: chartHeight }]}>
                 <VolumeGrid axis={axis} />
-                {/* FlashList 2.0 has no inverted layout and estimates offsets, which snapping needs exactly. */}
                 <FlatList
                     ref={listRef}
                     testID="volume-bars"
@@ -124,5 +124,5 @@ export function VolumeChart({
 }
 
 const styles = StyleSheet.create({
-    chart: { height: CHART_HEIGHT, alignItems: "flex-end" },
+    chart: { alignItems: "flex-end" },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ChartLabel } from "@/src/features/components/ChartLabel";
 import {
     AXIS_WIDTH,
-    PLOT_HEIGHT,
+    useChartHeights,
     VALUE_LABEL_HEIGHT,
 } from "@/src/features/volume/components/chartLayout";
 import { useColors } from "@/src/theme/useColors";
@@ -15,8 +15,9 @@ const TICK_HEIGHT = 20;
 /** The axis and its grid lines, drawn behind the bars. */
 export function VolumeGrid({ axis }: { axis: VolumeAxis }): ReactElement {
     const colors = useColors();
+    const { plotHeight } = useChartHeights();
     return (
-        <View aria-hidden style={styles.grid}>
+        <View aria-hidden style={[styles.grid, { height: plotHeight + TICK_HEIGHT }]}>
             {axis.ticks.map((tick) => (
                 <View key={tick} style={styles.tick}>
                     <ChartLabel style={styles.label}>
@@ -34,7 +35,6 @@ const styles = StyleSheet.create({
         position: "absolute",
         top: VALUE_LABEL_HEIGHT - TICK_HEIGHT / 2,
         width: "100%",
-        height: PLOT_HEIGHT + TICK_HEIGHT,
         justifyContent: "space-between",
     },
     tick: { height: TICK_HEIGHT, flexDirection: "row", alignItems: "center" },

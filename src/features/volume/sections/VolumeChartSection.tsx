@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/src/features/components/Card";
-import { CHART_HEIGHT } from "@/src/features/volume/components/chartLayout";
+import { useChartHeights } from "@/src/features/volume/components/chartLayout";
 import { VolumeChart } from "@/src/features/volume/components/VolumeChart";
 import { ZoneLegend } from "@/src/features/volume/components/ZoneLegend";
 import { useMeasuredWidth } from "@/src/hooks/useMeasuredWidth";
@@ -14,6 +14,7 @@ import { getPeriod, isSamePeriod, listPeriods } from "@/src/utils/periods/period
 type Props = { periodContext: PeriodContext; selectedPeriod: Period };
 
 export function VolumeChartSection({ periodContext, selectedPeriod }: Props): ReactElement {
+    const { chartHeight } = useChartHeights();
     const { width, onLayout } = useMeasuredWidth();
     const highlightedZone = useSelectionStore((state) => state.highlightedZone);
     const setHighlightedZone = useSelectionStore((state) => state.setHighlightedZone);
@@ -29,7 +30,7 @@ export function VolumeChartSection({ periodContext, selectedPeriod }: Props): Re
 
     return (
         <Card>
-            <View onLayout={onLayout} style={{ minHeight: CHART_HEIGHT }}>
+            <View onLayout={onLayout} style={{ minHeight: chartHeight }}>
                 {width > 0 && (
                     <VolumeChart
                         // A new key opens the chart at the selected period.
