@@ -1,7 +1,7 @@
 import type { KeyValueStore } from "@/src/types/storage.types";
 
 /** The storage that outlives a launch. Writes fail after `remainingWriteCount` more keys. */
-export type FakeDisk = { values: Map<string, string>; remainingWriteCount: number };
+type FakeDisk = { values: Map<string, string>; remainingWriteCount: number };
 
 export function createFakeDisk(values: Record<string, string> = {}): FakeDisk {
     return { values: new Map(Object.entries(values)), remainingWriteCount: Infinity };

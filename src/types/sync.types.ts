@@ -3,7 +3,7 @@ import type { HealthAccessStatus } from "@/src/types/health.types";
 /** The stored state of synchronization. */
 export type SyncRecord = {
     healthAccess: HealthAccessStatus;
-    /** The history limit at the last check of granted access. `null` means no limit. */
+    /** The history limit at the last check of access. `null` means no limit. */
     readableSinceMs: number | null;
     /** Start time of the last sync that succeeded. */
     lastSyncAtMs: number | null;

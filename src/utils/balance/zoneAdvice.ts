@@ -13,7 +13,7 @@ import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 const MIN_ZONE_3_PCT_OF_PEAK = 75;
 const CHECKED_WEEK_COUNT = 12;
 
-export type ZoneCheck = { zone3StartBpm: number; peakBpm: number; pctOfPeak: number };
+type ZoneCheck = { zone3StartBpm: number; peakBpm: number; pctOfPeak: number };
 
 /** Returns the evidence that the zones in effect are too low, or `null` without any. */
 export function checkZones(runLog: RunLog, todayMs: number): ZoneCheck | null {
@@ -30,7 +30,7 @@ export function checkZones(runLog: RunLog, todayMs: number): ZoneCheck | null {
     return pctOfPeak < MIN_ZONE_3_PCT_OF_PEAK ? { zone3StartBpm, peakBpm, pctOfPeak } : null;
 }
 
-export type MissingZones = {
+type MissingZones = {
     runCount: number;
     /** The recorded thresholds of the newest run with heart rate, if it has any. */
     watchThresholdsBpm: ZoneThresholds | null;

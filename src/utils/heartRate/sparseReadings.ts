@@ -12,7 +12,7 @@ const MAX_DENSE_MISSING_PCT = 2;
 const MIN_RUNNING_MEDIAN_BPM = 90;
 
 /** The time from the reading at `index` to the next one. */
-export type ReadingGap = { index: number; lengthMs: number };
+type ReadingGap = { index: number; lengthMs: number };
 
 /**
  * Returns the gaps that are the writer's cadence and not dropouts: those of 10 to 150 s beside a
