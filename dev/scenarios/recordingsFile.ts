@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import type { Recording } from "@/dev/fakes/healthData";
-import { mergeIntervals } from "@/src/utils/periods/intervals";
+import { clipAndMergeIntervals } from "@/src/utils/periods/intervals";
 import { normalizeZoneBounds } from "@/src/utils/zones/zoneBounds";
 
 const recordSchema = z
@@ -41,7 +41,7 @@ function mapRecord({
             sourceId: device,
             utcOffsetSec: null,
             zoneBoundsBpm: normalizeZoneBounds(record.zoneBoundsBpm ?? []),
-            pauses: mergeIntervals(pauses, record),
+            pauses: clipAndMergeIntervals(pauses, record),
         },
         listSamples: () =>
             sampleBpm.map((bpm, index) => ({

@@ -43,7 +43,7 @@ function createContext(environment: SyncEnvironment, signal: AbortSignal): SyncC
         signal,
         record,
         startedAtMs,
-        cachedRuns: new Map(runs.map((run) => [run.id, run])),
+        storedRuns: new Map(runs.map((run) => [run.id, run])),
         checksForLateData:
             pendingRefreshCount > 0 || !isSameDay(record.lastSyncAtMs ?? 0, startedAtMs),
         saveRuns: (changedRuns) => writeUnlessCancelled(() => saveRuns(changedRuns)),

@@ -83,17 +83,17 @@ function expectVisibleNotes(app, notes) {
 
 function expectEqualFigures(app, newApp) {
     const newRuns = listStoredRuns(newApp);
-    const isReadRefused = (run, runIndex) => {
+    const isRereadRejected = (run, runIndex) => {
         const storedSec = getHeartRateSec(run.heartRate);
         return storedSec > 0 && storedSec >= 2 * getHeartRateSec(newRuns[runIndex].heartRate);
     };
     const runs = listStoredRuns(app);
     runs.forEach((run, runIndex) => {
         const { heartRate, avgHr, distanceM } = newRuns[runIndex];
-        if (!isReadRefused(run, runIndex))
+        if (!isRereadRejected(run, runIndex))
             expect(run).toMatchObject({ heartRate, avgHr, distanceM });
     });
-    if (!runs.some(isReadRefused)) expect(app.getTotals()).toEqual(newApp.getTotals());
+    if (!runs.some(isRereadRejected)) expect(app.getTotals()).toEqual(newApp.getTotals());
 }
 
 test.each(HEALTH_STORES)(

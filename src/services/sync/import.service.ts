@@ -25,13 +25,13 @@ export function hasReachedTimeoutLimit(reads: WorkoutRead[]): boolean {
 }
 
 async function saveChangedRuns(context: SyncContext, reads: WorkoutRead[]): Promise<void> {
-    const { cachedRuns, record, startedAtMs } = context;
+    const { storedRuns, record, startedAtMs } = context;
     const readInfo = { readAtMs: startedAtMs, importGeneration: record.importGeneration };
     const runs = reads
         .map((read) =>
-            buildStoredRun(read, { ...readInfo, cachedRun: cachedRuns.get(read.workout.id) }),
+            buildStoredRun(read, { ...readInfo, previousRun: storedRuns.get(read.workout.id) }),
         )
-        .filter((run) => !isEqual(run, cachedRuns.get(run.id)));
+        .filter((run) => !isEqual(run, storedRuns.get(run.id)));
     if (runs.length > 0) await context.saveRuns(runs);
 }
 

@@ -41,7 +41,7 @@ async function listOlderWorkouts(
     sinceMs: number,
 ): Promise<Workout[]> {
     const finalRuns = olderIds
-        .flatMap((id) => context.cachedRuns.get(id) ?? [])
+        .flatMap((id) => context.storedRuns.get(id) ?? [])
         .filter((run) => isFinal(run, context.record));
     if (finalRuns.length === olderIds.length) return finalRuns;
 

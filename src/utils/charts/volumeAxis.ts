@@ -1,7 +1,7 @@
 import type { ZoneIndex, ZoneValues } from "@/src/types/zones.types";
 import {
     formatInteger,
-    formatMinutes,
+    formatWholeMinutes,
     MIN_HOURS_FORMAT_MINUTES,
 } from "@/src/utils/format/quantities";
 import { mapZones } from "@/src/utils/zones/zoneValues";
@@ -42,7 +42,7 @@ export function buildVolumeAxis(barTotalsSec: number[]): VolumeAxis {
 
 /** "328", "7.6", "270": three characters fit above a bar. */
 export function formatBarTotal(totalSec: number, { unit }: VolumeAxis): string {
-    if (unit === "min") return formatMinutes(totalSec);
+    if (unit === "min") return formatWholeMinutes(totalSec);
     const hours = Math.max(0.1, totalSec / UNIT_SEC.h);
     return hours < 9.95 ? hours.toFixed(1) : formatInteger(hours);
 }

@@ -4,7 +4,7 @@ import { sumValues } from "@/src/utils/collections/arrays";
 import {
     formatCount,
     formatDistance,
-    formatDuration,
+    formatHoursAndMinutes,
     joinDetails,
 } from "@/src/utils/format/quantities";
 import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
@@ -16,7 +16,7 @@ export function formatPeriodTotals(summary: PeriodSummary, unit: DistanceUnit): 
     }
     return joinDetails([
         formatCount(summary.runCount, "run"),
-        formatDuration(summary.durationSec),
+        formatHoursAndMinutes(summary.durationSec),
         summary.distanceM > 0 &&
             formatDistance(summary.distanceM, unit, summary.distanceM < 10_000 ? 1 : 0),
     ]);

@@ -1,8 +1,8 @@
 import {
     formatDistance,
-    formatDuration,
+    formatHoursAndMinutes,
     formatExactDuration,
-    formatMinutes,
+    formatWholeMinutes,
     formatPace,
     formatPointDifference,
 } from "@/src/utils/format/quantities";
@@ -13,7 +13,7 @@ test.each([
     [30, "1"],
     [740_700, "12,345"],
 ])("%d seconds is %s minutes", (durationSec, expected) => {
-    expect(formatMinutes(durationSec)).toBe(expected);
+    expect(formatWholeMinutes(durationSec)).toBe(expected);
 });
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
     [37_000, "10 h"],
     [16_140, "4 h 29 min"],
 ])("a duration of %d seconds is %s", (durationSec, expected) => {
-    expect(formatDuration(durationSec)).toBe(expected);
+    expect(formatHoursAndMinutes(durationSec)).toBe(expected);
 });
 
 test.each([

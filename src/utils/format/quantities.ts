@@ -23,7 +23,7 @@ function roundToMinutes(durationSec: number): number {
 }
 
 /** "119", "<1" */
-export function formatMinutes(durationSec: number): string {
+export function formatWholeMinutes(durationSec: number): string {
     const minutes = roundToMinutes(durationSec);
     return minutes === 0 && durationSec > 0 ? "<1" : formatInteger(minutes);
 }
@@ -37,12 +37,12 @@ export function formatSpokenMinutes(durationSec: number): string {
 /** "86 min", "67 h" */
 export function formatZoneTime(durationSec: number): string {
     return roundToMinutes(durationSec) < MIN_HOURS_FORMAT_MINUTES
-        ? `${formatMinutes(durationSec)} min`
+        ? `${formatWholeMinutes(durationSec)} min`
         : `${formatInteger(durationSec / 3600)} h`;
 }
 
 /** "47 min", "2 h", "4 h 29 min", "67 h" */
-export function formatDuration(durationSec: number): string {
+export function formatHoursAndMinutes(durationSec: number): string {
     const minutes = roundToMinutes(durationSec);
     if (minutes < 60 || minutes >= MIN_HOURS_FORMAT_MINUTES) return formatZoneTime(durationSec);
     const hours = `${Math.floor(minutes / 60)} h`;

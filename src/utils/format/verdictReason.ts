@@ -2,7 +2,7 @@ import type { Granularity } from "@/src/types/time.types";
 import type { TargetModel, ZoneValues } from "@/src/types/zones.types";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatZoneName, VERDICT_LABELS } from "@/src/utils/format/labels";
-import { formatMinutes } from "@/src/utils/format/quantities";
+import { formatWholeMinutes } from "@/src/utils/format/quantities";
 import { formatEasyShare, formatShare } from "@/src/utils/format/shares";
 import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
 import {
@@ -30,7 +30,7 @@ export function formatVerdictReason(
 
     switch (verdict) {
         case "tooLittleData":
-            return `${formatMinutes(sumValues(zoneSec))} of the ${MIN_VERDICT_MINUTES} minutes of heart rate needed to judge a shape.`;
+            return `${formatWholeMinutes(sumValues(zoneSec))} of the ${MIN_VERDICT_MINUTES} minutes of heart rate needed to judge a shape.`;
         case "topHeavy":
             return `Zones 4 and 5 took ${formatShare(hardPct, "hard", 0)} of your time. A balanced ${granularity} keeps them to ${MAX_HARD_PCT}% or less.`;
         case "middleHeavy":

@@ -35,7 +35,10 @@ export function createOverlapIndex<Item extends TimeInterval>(
 }
 
 /** Clips `intervals` to `bounds` and merges them into an ascending, non-overlapping list. */
-export function mergeIntervals(intervals: TimeInterval[], bounds: TimeInterval): TimeInterval[] {
+export function clipAndMergeIntervals(
+    intervals: TimeInterval[],
+    bounds: TimeInterval,
+): TimeInterval[] {
     const merged: TimeInterval[] = [];
     for (const interval of [...intervals].sort(compareByStart)) {
         const startMs = Math.max(interval.startMs, bounds.startMs);

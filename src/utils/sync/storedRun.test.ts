@@ -9,10 +9,10 @@ import {
 } from "@/tests/support/builders";
 
 const { workout: WORKOUT } = buildRecording("2027-01-12T08:00");
-const CACHED_RUN = buildRun("2027-01-12T08:00");
+const PREVIOUS_RUN = buildRun("2027-01-12T08:00");
 const OTHER_BOUNDS_BPM = [null, 130, 150, 170, 190, null];
 
-function storeRead({ workout = {}, cachedRun, ...overrides }) {
+function storeRead({ workout = {}, previousRun, ...overrides }) {
     const read = {
         workout: { ...WORKOUT, ...workout },
         heartRate: buildHeartRate({ 130: 1350, 134: 450 }),
@@ -20,7 +20,7 @@ function storeRead({ workout = {}, cachedRun, ...overrides }) {
         error: null,
         ...overrides,
     };
-    return buildStoredRun(read, { cachedRun, readAtMs: NOW_MS, importGeneration: 1 });
+    return buildStoredRun(read, { previousRun, readAtMs: NOW_MS, importGeneration: 1 });
 }
 
 test("the recorded average heart rate is kept", () => {
@@ -36,7 +36,9 @@ test.each([0, -5, NaN, Infinity])("a distance of %d is absent", (distanceM) => {
 });
 
 test("a re-read keeps the distance and the bounds that it no longer finds", () => {
-    expect(storeRead({ cachedRun: CACHED_RUN, workout: { zoneBoundsBpm: null } })).toMatchObject({
+    expect(
+        storeRead({ previousRun: PREVIOUS_RUN, workout: { zoneBoundsBpm: null } }),
+    ).toMatchObject({
         distanceM: 8000,
         zoneBoundsBpm: ZONE_BOUNDS_BPM,
     });
@@ -46,14 +48,17 @@ test.each([
     [900, 110],
     [901, 150],
 ])("a re-read that finds %i of 1,800 s leaves the histogram at %i bpm", (seconds, expectedBpm) => {
-    const run = storeRead({ cachedRun: CACHED_RUN, heartRate: buildHeartRate({ 150: seconds }) });
+    const run = storeRead({
+        previousRun: PREVIOUS_RUN,
+        heartRate: buildHeartRate({ 150: seconds }),
+    });
     expect(run.heartRate.minBpm).toBe(expectedBpm);
 });
 
 test("fixed zone time that is kept also keeps its bounds", () => {
-    const cachedRun = { ...CACHED_RUN, heartRate: { fixedZoneSec: [1800, 0, 0, 0, 0] } };
+    const previousRun = { ...PREVIOUS_RUN, heartRate: { fixedZoneSec: [1800, 0, 0, 0, 0] } };
     const run = storeRead({
-        cachedRun,
+        previousRun,
         heartRate: NO_HEART_RATE,
         workout: { zoneBoundsBpm: OTHER_BOUNDS_BPM },
     });
@@ -62,12 +67,12 @@ test("fixed zone time that is kept also keeps its bounds", () => {
 
 test("a failed read of a changed workout keeps the stored run", () => {
     const run = storeRead({
-        cachedRun: CACHED_RUN,
+        previousRun: PREVIOUS_RUN,
         heartRate: NO_HEART_RATE,
         error: new Error(),
         workout: { durationSec: 60 },
     });
-    expect(run).toEqual({ ...CACHED_RUN, readStatus: "failed" });
+    expect(run).toEqual({ ...PREVIOUS_RUN, readStatus: "failed" });
 });
 
 test.each([
@@ -79,12 +84,12 @@ test.each([
     { pauses: [{ startMs: WORKOUT.startMs, endMs: WORKOUT.startMs + 1 }] },
     { zoneBoundsBpm: OTHER_BOUNDS_BPM },
 ])("%j is a change of the workout", (change) => {
-    expect(hasWorkoutChanged({ ...WORKOUT, ...change }, CACHED_RUN)).toBe(true);
+    expect(hasWorkoutChanged({ ...WORKOUT, ...change }, PREVIOUS_RUN)).toBe(true);
 });
 
 test.each([{ durationSec: 1800.4 }, { distanceM: null }, { zoneBoundsBpm: null }])(
     "%j is no change of the workout",
     (change) => {
-        expect(hasWorkoutChanged({ ...WORKOUT, ...change }, CACHED_RUN)).toBe(false);
+        expect(hasWorkoutChanged({ ...WORKOUT, ...change }, PREVIOUS_RUN)).toBe(false);
     },
 );

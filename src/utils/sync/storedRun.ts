@@ -58,33 +58,34 @@ function isDegradedRead({ workout, heartRate }: WorkoutRead, run: StoredRun): bo
     );
 }
 
-type ReadContext = { cachedRun?: StoredRun; readAtMs: number; importGeneration: number };
+type ReadContext = { previousRun?: StoredRun; readAtMs: number; importGeneration: number };
 
 export function buildStoredRun(
     read: WorkoutRead,
-    { cachedRun, readAtMs, importGeneration }: ReadContext,
+    { previousRun, readAtMs, importGeneration }: ReadContext,
 ): StoredRun {
-    if (cachedRun && read.error && isEmptyRead(read)) return { ...cachedRun, readStatus: "failed" };
+    if (previousRun && read.error && isEmptyRead(read))
+        return { ...previousRun, readStatus: "failed" };
 
     const { workout, heartRate } = read;
     const run: StoredRun = {
         ...workout,
         durationSec: roundMeasurement(workout.durationSec) ?? 0,
-        distanceM: roundMeasurement(read.distanceM) ?? cachedRun?.distanceM ?? null,
+        distanceM: roundMeasurement(read.distanceM) ?? previousRun?.distanceM ?? null,
         avgHr: roundMeasurement(workout.avgHr) ?? roundMeasurement(getMeanBpm(heartRate)),
-        zoneBoundsBpm: workout.zoneBoundsBpm ?? cachedRun?.zoneBoundsBpm ?? null,
+        zoneBoundsBpm: workout.zoneBoundsBpm ?? previousRun?.zoneBoundsBpm ?? null,
         heartRate,
         readStatus: getReadStatus(read, readAtMs),
         importGeneration,
     };
-    if (!cachedRun || !isDegradedRead(read, cachedRun)) return run;
+    if (!previousRun || !isDegradedRead(read, previousRun)) return run;
     return {
         ...run,
-        heartRate: cachedRun.heartRate,
-        avgHr: cachedRun.avgHr,
+        heartRate: previousRun.heartRate,
+        avgHr: previousRun.avgHr,
         // Fixed zone time is valid only with the bounds that produced it.
-        zoneBoundsBpm: isHistogram(cachedRun.heartRate)
+        zoneBoundsBpm: isHistogram(previousRun.heartRate)
             ? run.zoneBoundsBpm
-            : cachedRun.zoneBoundsBpm,
+            : previousRun.zoneBoundsBpm,
     };
 }

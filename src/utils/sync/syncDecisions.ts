@@ -15,7 +15,7 @@ import { hasWorkoutChanged } from "@/src/utils/sync/storedRun";
 /** The state at the start of a sync. */
 export type SyncInputs = {
     record: SyncRecord;
-    cachedRuns: ReadonlyMap<string, StoredRun>;
+    storedRuns: ReadonlyMap<string, StoredRun>;
     startedAtMs: number;
     /** True for the first sync of a day and for one that the runner asks for. */
     checksForLateData: boolean;
@@ -56,11 +56,11 @@ function isIncomplete(
 /** Returns the workouts that pass `predicate`, newest first. */
 function selectWorkouts(
     workouts: Workout[],
-    { cachedRuns }: SyncInputs,
+    { storedRuns }: SyncInputs,
     predicate: (run: StoredRun | undefined, workout: Workout) => boolean,
 ): Workout[] {
     return workouts
-        .filter((workout) => predicate(cachedRuns.get(workout.id), workout))
+        .filter((workout) => predicate(storedRuns.get(workout.id), workout))
         .sort((first, second) => second.startMs - first.startMs);
 }
 
@@ -111,13 +111,13 @@ export function selectFailedWorkouts(workouts: Workout[], inputs: SyncInputs): W
  * both before and after `workoutIds` was listed.
  */
 export function selectDeletedRunIds(
-    { cachedRuns }: SyncInputs,
+    { storedRuns }: SyncInputs,
     workoutIds: string[],
     accessBefore: HistoryLimit,
     accessAfter: HistoryLimit,
 ): string[] {
     const existingIds = new Set(workoutIds);
-    return [...cachedRuns.values()]
+    return [...storedRuns.values()]
         .filter((run) => !existingIds.has(run.id))
         .filter((run) => isReadable(run, accessBefore) && isReadable(run, accessAfter))
         .map((run) => run.id);

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/features/components/AppText";
 import { Touchable } from "@/src/features/components/Touchable";
 import { ZoneSwatch } from "@/src/features/components/zones/ZoneSwatch";
-import { useIsNarrow } from "@/src/hooks/useIsNarrow";
+import { useStackedLayout } from "@/src/hooks/useStackedLayout";
 import { MIN_TOUCH_SIZE } from "@/src/theme/tokens";
 import { useColors } from "@/src/theme/useColors";
 import type { ZoneIndex, ZoneValues } from "@/src/types/zones.types";
 import { formatZoneName } from "@/src/utils/format/labels";
 import {
-    formatMinutes,
+    formatWholeMinutes,
     formatPointDifference,
     formatSpokenMinutes,
     joinDetails,
@@ -21,7 +21,7 @@ import { getZonePct } from "@/src/utils/zones/zoneValues";
 const COLUMN_FLEX = [50, 60, 74];
 
 export function BreakdownHeader(): ReactElement | null {
-    if (useIsNarrow()) return null;
+    if (useStackedLayout()) return null;
     return (
         <View aria-hidden style={styles.header}>
             <AppText variant="caption" color="secondaryText" style={styles.labelColumn}>
@@ -46,10 +46,10 @@ type Props = { zoneIndex: ZoneIndex; zoneSec: ZoneValues; idealPct: number; onPr
 
 export function BreakdownRow({ zoneIndex, zoneSec, idealPct, onPress }: Props): ReactElement {
     const colors = useColors();
-    const isStacked = useIsNarrow();
+    const isStacked = useStackedLayout();
     const label = formatZoneName(zoneIndex);
     const durationSec = zoneSec[zoneIndex];
-    const minutes = formatMinutes(durationSec);
+    const minutes = formatWholeMinutes(durationSec);
     const share = formatZoneShare(getZonePct(zoneSec), zoneIndex, 1);
     const difference = formatPointDifference(share, idealPct);
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useUpdateSettings } from "@/src/hooks/useStores";
 import type { RunLog } from "@/src/types/runs.types";
 import type { ZoneThresholds } from "@/src/types/zones.types";
-import { findMissingZones } from "@/src/utils/balance/zoneAdvice";
+import { findMissingZones } from "@/src/utils/balance/zoneChecks";
 import { formatCount } from "@/src/utils/format/quantities";
 
 export function MissingZonesSection({ runLog }: { runLog: RunLog }): ReactElement | null {

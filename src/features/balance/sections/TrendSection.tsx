@@ -12,7 +12,7 @@ import type { ZoneValues } from "@/src/types/zones.types";
 import { buildTrend, moveTrendEnd } from "@/src/utils/balance/trend";
 import { sumValues } from "@/src/utils/collections/arrays";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
-import { formatCount, formatDuration, joinDetails } from "@/src/utils/format/quantities";
+import { formatCount, formatHoursAndMinutes, joinDetails } from "@/src/utils/format/quantities";
 import { formatEasyShare } from "@/src/utils/format/shares";
 import {
     getAnchorMs,
@@ -35,7 +35,10 @@ function formatShareText(zoneSec: ZoneValues): string {
 }
 
 function formatTotals(zoneSec: ZoneValues): string {
-    return joinDetails([`${formatEasyShare(zoneSec, 0)} easy`, formatDuration(sumValues(zoneSec))]);
+    return joinDetails([
+        `${formatEasyShare(zoneSec, 0)} easy`,
+        formatHoursAndMinutes(sumValues(zoneSec)),
+    ]);
 }
 
 export function TrendSection({

@@ -6,7 +6,7 @@ import { ButtonRow } from "@/src/features/components/ButtonRow";
 import { Card } from "@/src/features/components/Card";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
 import { useUpdateSettings } from "@/src/hooks/useStores";
-import { checkZones } from "@/src/utils/balance/zoneAdvice";
+import { checkZones } from "@/src/utils/balance/zoneChecks";
 import type { PeriodContext } from "@/src/utils/periods/periodContext";
 
 type Props = { periodContext: PeriodContext };

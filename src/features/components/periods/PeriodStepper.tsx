@@ -5,7 +5,7 @@ import { AppText } from "@/src/features/components/AppText";
 import { Icon } from "@/src/features/components/Icon";
 import { Touchable } from "@/src/features/components/Touchable";
 import { useAppNavigation } from "@/src/hooks/useAppNavigation";
-import { useIsNarrow } from "@/src/hooks/useIsNarrow";
+import { useStackedLayout } from "@/src/hooks/useStackedLayout";
 import { useDateFormatter, useDistanceUnit } from "@/src/hooks/useSystem";
 import { MIN_TOUCH_SIZE } from "@/src/theme/tokens";
 import type { Period } from "@/src/types/time.types";
@@ -22,7 +22,7 @@ export function PeriodStepper({ periodContext, period, onSelect }: Props): React
     const navigation = useAppNavigation();
     const formatDate = useDateFormatter();
     const distanceUnit = useDistanceUnit();
-    const isNarrow = useIsNarrow();
+    const isStacked = useStackedLayout();
     const summary = summarizePeriod(periodContext.runLog, period);
     const omissions = formatPeriodOmissions(summary);
     const currentPeriod = getPeriod(
@@ -74,7 +74,7 @@ export function PeriodStepper({ periodContext, period, onSelect }: Props): React
         <View style={styles.stepper}>
             <View style={styles.row}>
                 {renderArrow(-1, period.startMs <= getOldestMs(periodContext))}
-                <View style={styles.center}>{!isNarrow && summaryButton}</View>
+                <View style={styles.center}>{!isStacked && summaryButton}</View>
                 {renderArrow(1, isCurrent)}
                 {!isCurrent && (
                     <Touchable
@@ -86,7 +86,7 @@ export function PeriodStepper({ periodContext, period, onSelect }: Props): React
                     </Touchable>
                 )}
             </View>
-            {isNarrow && summaryButton}
+            {isStacked && summaryButton}
         </View>
     );
 }

@@ -7,7 +7,7 @@ import { useDateFormatter, useDistanceUnit } from "@/src/hooks/useSystem";
 import { ZONE_COLORS } from "@/src/theme/colors";
 import { RADII } from "@/src/theme/tokens";
 import type { Run } from "@/src/types/runs.types";
-import { formatDistance, formatDuration, joinDetails } from "@/src/utils/format/quantities";
+import { formatDistance, formatHoursAndMinutes, joinDetails } from "@/src/utils/format/quantities";
 
 type Props = { run: Run; note?: string; children: ReactNode };
 
@@ -23,7 +23,7 @@ export function RunRow({ run, note, children }: Props): ReactElement {
                 formatDate(run.localStartMs, "weekdayDayMonth"),
                 formatDate(run.localStartMs, "time"),
             ])}
-            subtitle={joinDetails([distance, formatDuration(run.durationSec)])}
+            subtitle={joinDetails([distance, formatHoursAndMinutes(run.durationSec)])}
             footnote={note?.trim().split("\n")[0]}
             onPress={() => navigation.navigate("RunDetail", { runId: run.id })}
         >

@@ -6,7 +6,7 @@ import { SyncFailureNotice } from "@/src/features/components/status/SyncFailureN
 import { useRunLog } from "@/src/hooks/useRunLog";
 import { useSyncStore } from "@/src/hooks/useStores";
 
-/** Shows the sync state above `children`, or instead of them while no run is cached. */
+/** Shows the sync state above `children`, or instead of them while no run is stored. */
 export function RunDataBoundary({ children }: { children: ReactNode }): ReactElement {
     const hasRuns = useRunLog().length > 0;
     const hasAccess = useSyncStore((state) => state.record.healthAccess) === "granted";

@@ -5,7 +5,7 @@ import { AppText } from "@/src/features/components/AppText";
 import { Touchable } from "@/src/features/components/Touchable";
 import { PYRAMID_ROW_HEIGHT, PyramidPlot } from "@/src/features/components/zones/PyramidPlot";
 import { ZoneSwatch } from "@/src/features/components/zones/ZoneSwatch";
-import { useIsNarrow } from "@/src/hooks/useIsNarrow";
+import { useStackedLayout } from "@/src/hooks/useStackedLayout";
 import type { ZoneIndex, ZoneThresholds, ZoneValues } from "@/src/types/zones.types";
 import { formatZoneAbbreviation, ZONE_LABELS } from "@/src/utils/format/labels";
 import { formatZoneTime } from "@/src/utils/format/quantities";
@@ -37,7 +37,7 @@ export function Pyramid({
     onSelectZone,
 }: Props): ReactElement {
     const { fontScale } = useWindowDimensions();
-    const isStacked = useIsNarrow() || fontScale > MAX_INLINE_FONT_SCALE;
+    const isStacked = useStackedLayout() || fontScale > MAX_INLINE_FONT_SCALE;
     const zonePct = getZonePct(zoneSec);
 
     return (

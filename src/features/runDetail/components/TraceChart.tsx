@@ -9,7 +9,7 @@ import { useColors } from "@/src/theme/useColors";
 import type { HeartRateSample } from "@/src/types/health.types";
 import type { Run } from "@/src/types/runs.types";
 import { getTraceAxis, type HeartRateTrace } from "@/src/utils/charts/heartRateTrace";
-import { formatDuration } from "@/src/utils/format/quantities";
+import { formatHoursAndMinutes } from "@/src/utils/format/quantities";
 import { getLengthMs } from "@/src/utils/periods/intervals";
 
 const PLOT_HEIGHT = 150;
@@ -39,14 +39,14 @@ export function TraceChart({ run, trace }: Props): ReactElement {
     const boundsBpm = thresholdsBpm?.filter((bpm) => bpm < maxBpm) ?? [];
     const bandEdgesY = [minBpm, ...boundsBpm, maxBpm].map(getY);
     const ticksBpm = thresholdsBpm ? boundsBpm : [trace.lowestBpm, trace.peak.bpm];
-    const areTicksCrowded = ticksBpm
+    const doTicksOverlap = ticksBpm
         .slice(1)
         .some((bpm, index) => getY(ticksBpm[index]) - getY(bpm) < MIN_LABEL_DISTANCE);
 
     return (
         <>
             {ticksBpm
-                .filter((_, index) => !areTicksCrowded || index % 2 === 1)
+                .filter((_, index) => !doTicksOverlap || index % 2 === 1)
                 .map((bpm) => (
                     <ChartLabel
                         key={bpm}
@@ -85,7 +85,7 @@ export function TraceChart({ run, trace }: Props): ReactElement {
                 <View style={styles.timeAxis}>
                     <ChartLabel>0</ChartLabel>
                     <ChartLabel>
-                        {formatDuration(getLengthMs(run) / 1000)}
+                        {formatHoursAndMinutes(getLengthMs(run) / 1000)}
                         {run.pauses.length > 0 && " with pauses"}
                     </ChartLabel>
                 </View>

@@ -7,7 +7,7 @@ import { ProgressBar } from "@/src/features/components/ProgressBar";
 import { ZONE_COLORS } from "@/src/theme/colors";
 import type { ZonedRun } from "@/src/types/runs.types";
 import { formatZoneName } from "@/src/utils/format/labels";
-import { formatDuration, formatZoneTime } from "@/src/utils/format/quantities";
+import { formatHoursAndMinutes, formatZoneTime } from "@/src/utils/format/quantities";
 import { formatZoneShare } from "@/src/utils/format/shares";
 import { formatZoneRange } from "@/src/utils/format/zoneText";
 import { isEstimated, isHistogram } from "@/src/utils/heartRate/heartRateTime";
@@ -15,7 +15,9 @@ import { getCoveragePct, hasLowCoverage } from "@/src/utils/runs/coverage";
 import { DESCENDING_ZONE_INDEXES, getZonePct } from "@/src/utils/zones/zoneValues";
 
 function formatInterval(intervalSec: number): string {
-    return intervalSec < 55 ? `${5 * Math.round(intervalSec / 5)} s` : formatDuration(intervalSec);
+    return intervalSec < 55
+        ? `${5 * Math.round(intervalSec / 5)} s`
+        : formatHoursAndMinutes(intervalSec);
 }
 
 export function RunZonesSection({ run }: { run: ZonedRun }): ReactElement {

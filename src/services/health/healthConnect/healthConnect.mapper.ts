@@ -4,7 +4,7 @@ import type { Workout } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
 import { getOrCreateList, sumValues } from "@/src/utils/collections/arrays";
 import type { SamplesByWriter } from "@/src/utils/heartRate/writerSelection";
-import { getLengthMs, getOverlapMs, mergeIntervals } from "@/src/utils/periods/intervals";
+import { getLengthMs, getOverlapMs, clipAndMergeIntervals } from "@/src/utils/periods/intervals";
 
 const RUNNING: typeof ExerciseType.RUNNING = 56;
 const RUNNING_TREADMILL: typeof ExerciseType.RUNNING_TREADMILL = 57;
@@ -23,7 +23,7 @@ function mapSession(session: RecordResult<"ExerciseSession">): Workout {
     const pauseSegments = (session.segments ?? []).filter(
         (segment) => segment.segmentType === PAUSE_SEGMENT,
     );
-    const pauses = mergeIntervals(pauseSegments.map(mapInterval), interval);
+    const pauses = clipAndMergeIntervals(pauseSegments.map(mapInterval), interval);
     return {
         ...interval,
         id,

@@ -12,7 +12,7 @@ import {
 import type { Workout } from "@/src/types/health.types";
 import type { TimeInterval } from "@/src/types/time.types";
 import type { ZoneBounds } from "@/src/types/zones.types";
-import { mergeIntervals } from "@/src/utils/periods/intervals";
+import { clipAndMergeIntervals } from "@/src/utils/periods/intervals";
 import { normalizeZoneBounds } from "@/src/utils/zones/zoneBounds";
 
 // A writer can use these names for an unknown time zone.
@@ -35,7 +35,7 @@ function mapPauses(events: HealthKitWorkout["events"], bounds: TimeInterval): Ti
             ? { startMs: timeMs, endMs: sortedEvents.at(index + 1)?.timeMs ?? bounds.endMs }
             : [],
     );
-    return mergeIntervals(pauses, bounds);
+    return clipAndMergeIntervals(pauses, bounds);
 }
 
 function mapZoneBounds(zones: RecordedZone[]): ZoneBounds | null {
@@ -82,7 +82,7 @@ export function mapMultisportRuns(proxy: HealthKitWorkout, zones: RecordedZone[]
             id: activity.uuid,
             durationSec: activity.duration,
             distanceM: null,
-            pauses: mergeIntervals(workout.pauses, interval),
+            pauses: clipAndMergeIntervals(workout.pauses, interval),
         };
     });
 }

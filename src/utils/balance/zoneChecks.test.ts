@@ -1,4 +1,4 @@
-import { checkZones, findMissingZones } from "@/src/utils/balance/zoneAdvice";
+import { checkZones, findMissingZones } from "@/src/utils/balance/zoneChecks";
 import { buildHeartRate, buildRun, buildTestRunLog, NOW_MS } from "@/tests/support/builders";
 
 /** Checks two runs of 1,000 s. Their Zone 3 starts at 140 bpm, which is 75% of 186.7. */

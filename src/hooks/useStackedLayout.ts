@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_COLUMNS_WIDTH = 290;
 
 /** Whether large text leaves too little room for columns, so that a row must stack its parts. */
-export function useIsNarrow(): boolean {
+export function useStackedLayout(): boolean {
     const { width, fontScale } = useWindowDimensions();
     return width / fontScale < MIN_COLUMNS_WIDTH;
 }
