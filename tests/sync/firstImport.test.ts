@@ -68,6 +68,13 @@ test.each([
     expect(listReadIds(device)).toEqual([]);
 });
 
+test("the time of a sync is its start", async () => {
+    const { device, app } = await launchWith([]);
+    interceptCall(device.healthSource.listWorkoutIds, 1, () => waitForDelay(10_000));
+    await app.connectHealthData();
+    expect(app.getSyncRecord().lastSyncAtMs).toBeCloseTo(NOW_MS, -3);
+});
+
 test("nothing is read before onboarding", async () => {
     const { device, app } = await launchWith([]);
     await app.startSync();

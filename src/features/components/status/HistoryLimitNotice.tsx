@@ -23,7 +23,7 @@ export function HistoryLimitNotice({ startMs = 0 }: { startMs?: number }): React
             icon="history"
             tone="info"
             title={`Only runs since ${formatDate(readableSinceMs, "dayMonthYear")} can be read`}
-            message={`Older runs need one more permission. ${INSTRUCTIONS}`}
+            message={`Older runs may need one more permission. ${INSTRUCTIONS}`}
         >
             <Button label="Open settings" variant="secondary" onPress={openHealthSettings} />
         </Banner>
