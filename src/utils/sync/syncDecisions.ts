@@ -38,6 +38,7 @@ export function isFinal(run: StoredRun, { importGeneration }: SyncRecord): boole
     return run.readStatus === "complete" && run.importGeneration === importGeneration;
 }
 
+/** `workout` is `run` itself where the sync did not list it. */
 function isOutdated(run: StoredRun, workout: Workout, record: SyncRecord): boolean {
     return !isFinal(run, record) || (workout !== run && hasWorkoutChanged(workout, run));
 }
