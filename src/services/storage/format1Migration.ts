@@ -30,23 +30,21 @@ const HISTOGRAM_PREFIX = "histogram:";
 // Earlier than any generation of format 2. The next sync reads the fields that format 1 lacks.
 const MIGRATED_IMPORT_GENERATION = 0;
 
-const runSchema = z.compile(
-    z.object({
-        id: z.string(),
-        startMs: z.number(),
-        endMs: z.number(),
-        durationSec: z.number(),
-        distanceM: z.number().nullable(),
-        avgHr: z.number().nullable(),
-        heartRateSec: z.number(),
-        zoneSec: zoneValuesSchema,
-        zoneBoundsBpm: zoneBoundsSchema.nullable(),
-        zoneBoundsSource: z.enum(["workout", "settings"]).nullable(),
-        hasReadError: z.boolean(),
-    }),
-);
+const runSchema = z.object({
+    id: z.string(),
+    startMs: z.number(),
+    endMs: z.number(),
+    durationSec: z.number(),
+    distanceM: z.number().nullable(),
+    avgHr: z.number().nullable(),
+    heartRateSec: z.number(),
+    zoneSec: zoneValuesSchema,
+    zoneBoundsBpm: zoneBoundsSchema.nullable(),
+    zoneBoundsSource: z.enum(["workout", "settings"]).nullable(),
+    hasReadError: z.boolean(),
+});
 
-const histogramSchema = z.compile(z.object({ minBpm: z.int(), durationsMs: z.array(z.number()) }));
+const histogramSchema = z.object({ minBpm: z.int(), durationsMs: z.array(z.number()) });
 
 const annotationSchema = z.object({
     runId: z.string(),
@@ -61,17 +59,17 @@ const settingsSchema = z
     .refine((settings) => "fallbackZoneThresholdsBpm" in settings);
 
 type Format1Run = z.infer<typeof runSchema>;
+type Format1Histogram = z.infer<typeof histogramSchema>;
 
-function migrateHeartRate(run: Format1Run, histogramRecord: unknown): StoredRun["heartRate"] {
+function migrateHeartRate(run: Format1Run, histogram?: Format1Histogram): StoredRun["heartRate"] {
     if (run.zoneBoundsSource === "workout") return { fixedZoneSec: run.zoneSec };
 
     // Format 1 left the previous histogram in storage when a later read found too little.
-    const histogram = histogramSchema.safeParse(histogramRecord).data;
     if (!histogram || run.heartRateSec < MIN_MEASURED_SEC) return NO_HEART_RATE;
     return { ...NO_HEART_RATE, ...roundHistogram(histogram.minBpm, histogram.durationsMs) };
 }
 
-function migrateRun(run: Format1Run, histogramRecord: unknown): StoredRun {
+function migrateRun(run: Format1Run, histogram?: Format1Histogram): StoredRun {
     return {
         id: run.id,
         sourceId: "",
@@ -83,10 +81,19 @@ function migrateRun(run: Format1Run, histogramRecord: unknown): StoredRun {
         distanceM: run.distanceM,
         avgHr: run.avgHr,
         zoneBoundsBpm: run.zoneBoundsSource === "workout" ? run.zoneBoundsBpm : null,
-        heartRate: migrateHeartRate(run, histogramRecord),
+        heartRate: migrateHeartRate(run, histogram),
         readStatus: run.hasReadError ? "failed" : "complete",
         importGeneration: MIGRATED_IMPORT_GENERATION,
     };
+}
+
+/** Compiles its schemas on each call, so that a launch without a migration does not. */
+function migrateRuns(records: ReadonlyMap<string, unknown>): StoredRecord[] {
+    const compiledHistogramSchema = z.compile(histogramSchema);
+    return parseRecords(records, RUN_PREFIX, z.compile(runSchema)).values.map((run) => {
+        const histogram = compiledHistogramSchema.safeParse(records.get(HISTOGRAM_PREFIX + run.id));
+        return [RUN_PREFIX + run.id, migrateRun(run, histogram.data)];
+    });
 }
 
 /** The sync record is first, because it cannot be derived once the settings are rewritten. */
@@ -141,14 +148,8 @@ function listReplacedAnnotationKeys(records: ReadonlyMap<string, unknown>): stri
 
 /** Skips each record that already has format 2, so an interrupted migration can be repeated. */
 export function migrateFormat1(records: ReadonlyMap<string, unknown>): Migration {
-    const runRecords = parseRecords(records, RUN_PREFIX, runSchema).values.map(
-        (run): StoredRecord => [
-            RUN_PREFIX + run.id,
-            migrateRun(run, records.get(HISTOGRAM_PREFIX + run.id)),
-        ],
-    );
     return {
-        changedRecords: [...migrateSettings(records.get(SETTINGS_KEY)), ...runRecords],
+        changedRecords: [...migrateSettings(records.get(SETTINGS_KEY)), ...migrateRuns(records)],
         obsoleteKeys: [...records.keys()]
             .filter((key) => key.startsWith(HISTOGRAM_PREFIX))
             .concat(listReplacedAnnotationKeys(records)),
