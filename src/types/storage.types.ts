@@ -26,7 +26,6 @@ export type AppStorage = {
     saveSettings(settings: Settings): Promise<void>;
     saveSyncRecord(syncRecord: SyncRecord): Promise<void>;
     saveAnnotation(annotation: RunAnnotation): Promise<void>;
-    /** `runs` must not be empty. */
     saveRuns(runs: StoredRun[]): Promise<void>;
     removeRuns(runIds: string[]): Promise<void>;
     saveWidgetSnapshot(snapshot: WidgetSnapshot): Promise<void>;

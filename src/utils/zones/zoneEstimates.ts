@@ -2,7 +2,7 @@ import type { ZoneThresholds } from "@/src/types/zones.types";
 
 export const DEFAULT_RESTING_BPM = 60;
 
-// The starts of Zones 2 to 5. docs/rules.md gives the source of each method.
+// The starts of Zones 2 to 5. docs/rules.md describes each method.
 const RESERVE_PCT: ZoneThresholds = [60, 70, 80, 90];
 const LACTATE_THRESHOLD_PCT: ZoneThresholds = [85, 90, 95, 100];
 
