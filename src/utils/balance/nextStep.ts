@@ -7,7 +7,7 @@ import type { PeriodContext } from "@/src/utils/periods/periodContext";
 import { getPeriod, shiftPeriod } from "@/src/utils/periods/periods";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
 import { EASY_TARGET_PCT } from "@/src/utils/zones/idealShapes";
-import { getVerdict } from "@/src/utils/zones/verdict";
+import { hasTooLittleData } from "@/src/utils/zones/verdict";
 import { sumEasyZones } from "@/src/utils/zones/zoneValues";
 
 const BASELINE_WEEK_COUNT = 4;
@@ -25,7 +25,7 @@ export function getMissingEasyMinutes(zoneSec: ZoneValues): number {
 export function formatNextStep({ runLog, todayMs, weekStart }: PeriodContext): string {
     const week = getPeriod(todayMs, "week", weekStart);
     const { zoneSec } = summarizePeriod(runLog, week);
-    if (getVerdict(zoneSec) === "tooLittleData") return "Start the week easy";
+    if (hasTooLittleData(zoneSec)) return "Start the week easy";
 
     const missingMinutes = getMissingEasyMinutes(zoneSec);
     if (missingMinutes === 0) return "On target so far";

@@ -5,7 +5,7 @@ import { exceedsZone3Limit } from "@/src/utils/zones/verdict";
 import { getIntensityShares, getZone3Value } from "@/src/utils/zones/zoneValues";
 
 const MAX_SOURCE_COUNT = 3;
-const MIN_SOURCE_SEC = 60;
+export const MIN_SOURCE_SEC = 60;
 
 export type Zone3Sources = {
     /** The runs with the most Zone 3 time, without hard runs, in which Zone 3 is not drift. */

@@ -12,13 +12,17 @@ export function findInvertedZone(zoneSec: ZoneValues): number {
     return zoneSec.findIndex((seconds, index) => index > 0 && seconds > zoneSec[index - 1]);
 }
 
+export function hasTooLittleData(zoneSec: ZoneValues): boolean {
+    return sumValues(zoneSec) < MIN_VERDICT_MINUTES * 60;
+}
+
 export function exceedsZone3Limit(zoneSec: ZoneValues): boolean {
     return getIntensityShares(zoneSec).zone3Pct > MAX_ZONE_3_PCT;
 }
 
 export function getVerdict(zoneSec: ZoneValues): Verdict {
     const { easyPct, zone3Pct, hardPct } = getIntensityShares(zoneSec);
-    if (sumValues(zoneSec) < MIN_VERDICT_MINUTES * 60) return "tooLittleData";
+    if (hasTooLittleData(zoneSec)) return "tooLittleData";
     if (hardPct > MAX_HARD_PCT) return "topHeavy";
     if (exceedsZone3Limit(zoneSec)) return "middleHeavy";
     if (easyPct >= MIN_POLARIZED_EASY_PCT && hardPct > zone3Pct) return "polarized";

@@ -9,7 +9,7 @@ import { useColors } from "@/src/theme/useColors";
 import type { TrendBucket } from "@/src/utils/balance/trend";
 import { formatPeriodTitle } from "@/src/utils/format/dates";
 import { formatEasyShare, formatShare } from "@/src/utils/format/shares";
-import { getVerdict } from "@/src/utils/zones/verdict";
+import { hasTooLittleData } from "@/src/utils/zones/verdict";
 import { getIntensityShares } from "@/src/utils/zones/zoneValues";
 
 export const TREND_LABEL_HEIGHT = 20;
@@ -27,7 +27,7 @@ type Props = TrendBucket & { isSelected: boolean; onPress(): void };
 export function TrendBar({ period, zoneSec, isSelected, onPress }: Props): ReactElement {
     const colors = useColors();
     const title = formatPeriodTitle(period, useDateFormatter());
-    const hasShares = getVerdict(zoneSec) !== "tooLittleData";
+    const hasShares = !hasTooLittleData(zoneSec);
     const shares = getIntensityShares(zoneSec);
     const easyShare = formatEasyShare(zoneSec, 0);
     const description = hasShares

@@ -20,7 +20,7 @@ import {
     type PeriodContext,
 } from "@/src/utils/periods/periodContext";
 import { summarizePeriod } from "@/src/utils/periods/periodSummary";
-import { getVerdict } from "@/src/utils/zones/verdict";
+import { hasTooLittleData } from "@/src/utils/zones/verdict";
 
 type Props = {
     periodContext: PeriodContext;
@@ -29,9 +29,7 @@ type Props = {
 };
 
 function formatShareText(zoneSec: ZoneValues): string {
-    return getVerdict(zoneSec) === "tooLittleData"
-        ? "too little data"
-        : `${formatEasyShare(zoneSec, 0)} easy`;
+    return hasTooLittleData(zoneSec) ? "too little data" : `${formatEasyShare(zoneSec, 0)} easy`;
 }
 
 function formatTotals(zoneSec: ZoneValues): string {
@@ -60,13 +58,13 @@ export function TrendSection({
 
     const { buckets, totalZoneSec, previousZoneSec } = buildTrend(periodContext, lastPeriod);
     if (buckets.length < 2 || sumValues(totalZoneSec) === 0) return null;
-    const length = formatCount(buckets.length, granularity);
+    const periodCountText = formatCount(buckets.length, granularity);
 
     return (
         <Card>
             <View>
                 <AppText variant="heading" role="heading">
-                    Easy share over {length}
+                    Easy share over {periodCountText}
                 </AppText>
                 <AppText variant="caption" color="secondaryText">
                     {formatPeriodTitle(selectedPeriod, formatDate)}:{" "}
@@ -75,7 +73,7 @@ export function TrendSection({
             </View>
             <TrendChart buckets={buckets} selectedPeriod={selectedPeriod} onSelect={onSelect} />
             <CardFooter>
-                <Statistic label={`These ${length}`} value={formatTotals(totalZoneSec)} />
+                <Statistic label={`These ${periodCountText}`} value={formatTotals(totalZoneSec)} />
                 {sumValues(previousZoneSec) > 0 && (
                     <Statistic
                         label={`The ${buckets.length} before`}

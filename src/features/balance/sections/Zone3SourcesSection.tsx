@@ -5,7 +5,7 @@ import { Card } from "@/src/features/components/Card";
 import { CardFooter } from "@/src/features/components/CardFooter";
 import { CardRows } from "@/src/features/components/ListRow";
 import { RunRow } from "@/src/features/components/runs/RunRow";
-import type { Zone3Sources } from "@/src/utils/balance/zone3Sources";
+import { MIN_SOURCE_SEC, type Zone3Sources } from "@/src/utils/balance/zone3Sources";
 import { formatZoneTime } from "@/src/utils/format/quantities";
 import { getZone3Value } from "@/src/utils/zones/zoneValues";
 
@@ -15,8 +15,8 @@ export function Zone3SourcesSection({
     otherRunsSec,
 }: Zone3Sources): ReactElement {
     const remainders = [
-        otherRunsSec >= 60 && `Other runs added ${formatZoneTime(otherRunsSec)}`,
-        hardRunsSec >= 60 && `Hard runs added ${formatZoneTime(hardRunsSec)}`,
+        otherRunsSec >= MIN_SOURCE_SEC && `Other runs added ${formatZoneTime(otherRunsSec)}`,
+        hardRunsSec >= MIN_SOURCE_SEC && `Hard runs added ${formatZoneTime(hardRunsSec)}`,
     ].filter(Boolean);
 
     return (

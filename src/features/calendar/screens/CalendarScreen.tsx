@@ -17,7 +17,7 @@ export function CalendarScreen(): ReactElement {
     const periodContext = usePeriodContext();
     // `null` follows the current month.
     const [anchorMs, setAnchorMs] = useState<number | null>(null);
-    const month = getClampedPeriod(periodContext, anchorMs ?? periodContext.todayMs, "month");
+    const month = getClampedPeriod(periodContext, anchorMs, "month");
 
     function selectMonth(period: Period): void {
         setAnchorMs(getAnchorMs(period, periodContext.todayMs));
